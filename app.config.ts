@@ -1,0 +1,128 @@
+import path from 'node:path';
+
+import type { ExpoConfig } from 'expo/config';
+import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
+
+import { version } from './package.json';
+
+type Plugins = NonNullable<ExpoConfig['plugins']>;
+
+/** Raise this for each upload to a store. Every target takes it from here. */
+const BUILD_NUMBER = 1;
+const APP_ID = 'uk.amberdue.app';
+const SIGN_BLACK = '#0A0A0B';
+
+const isWear = process.env.EXPO_PUBLIC_DEVICE === 'watch';
+
+// Absolute, because the dev entry extends this file from another project root.
+const fromRoot = (file: string): string => path.join(__dirname, file);
+
+const androidWidget: WithAndroidWidgetsParams = {
+  fonts: [
+    'bitcount-prop-single/500Medium/BitcountPropSingle_500Medium.ttf',
+    'inter/400Regular/Inter_400Regular.ttf',
+    'inter/600SemiBold/Inter_600SemiBold.ttf',
+  ].map((font) => require.resolve(`@expo-google-fonts/${font}`)),
+  widgets: [
+    {
+      name: 'Departures',
+      description: 'The next trains from your nearest or favourite station.',
+      previewImage: fromRoot('assets/widget-preview.png'),
+      targetCellWidth: 4,
+      targetCellHeight: 2,
+      minWidth: '250dp',
+      minHeight: '110dp',
+      resizeMode: 'horizontal|vertical',
+      updatePeriodMillis: 30 * 60 * 1000,
+    },
+  ],
+};
+
+const phonePlugins: Plugins = [
+  ['react-native-android-widget', androidWidget],
+  '@bacons/apple-targets',
+];
+
+const config: ExpoConfig = {
+  name: 'Amberdue',
+  slug: 'amberdue',
+  scheme: 'app',
+  version,
+  orientation: 'default',
+  userInterfaceStyle: 'dark',
+  backgroundColor: SIGN_BLACK,
+  icon: fromRoot('assets/icon.png'),
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    supportsTablet: true,
+    requireFullScreen: false,
+    config: { usesNonExemptEncryption: false },
+    entitlements: {
+      'com.apple.security.application-groups': [`group.${APP_ID}`],
+    },
+    infoPlist: { NSUserActivityTypes: [`${APP_ID}.board`] },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries({
+        // The app's own defaults, and those of its App Group.
+        UserDefaults: ['CA92.1', '1C8F.1'],
+        // The rest are read by React Native and Expo, on the device only.
+        FileTimestamp: ['C617.1'],
+        SystemBootTime: ['35F9.1'],
+        DiskSpace: ['E174.1'],
+      }).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
+  },
+  android: {
+    package: APP_ID,
+    // Google Play wants a code of its own for each bundle of one listing.
+    versionCode: BUILD_NUMBER * 10 + (isWear ? 1 : 0),
+    adaptiveIcon: {
+      foregroundImage: fromRoot('assets/adaptive-icon.png'),
+      monochromeImage: fromRoot('assets/monochrome-icon.png'),
+      backgroundColor: SIGN_BLACK,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+    ],
+  },
+  web: {
+    output: 'single',
+    favicon: fromRoot('assets/favicon.png'),
+    lang: 'en-GB',
+    themeColor: SIGN_BLACK,
+  },
+  plugins: [
+    'expo-router',
+    [
+      'expo-splash-screen',
+      {
+        image: fromRoot('assets/splash.png'),
+        imageWidth: 160,
+        backgroundColor: SIGN_BLACK,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Amberdue uses your location to open the nearest station. It never leaves your device.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ...(isWear ? [fromRoot('plugins/with-wear-os.ts')] : phonePlugins),
+  ],
+};
+
+export default config;
