@@ -17,17 +17,20 @@ const isWear = process.env.EXPO_PUBLIC_DEVICE === 'watch';
 // Absolute, because the dev entry extends this file from another project root.
 const fromRoot = (file: string): string => path.join(__dirname, file);
 
+const FONTS = './node_modules/@expo-google-fonts';
+
+// This plugin takes relative paths, and reads them only during a prebuild.
 const androidWidget: WithAndroidWidgetsParams = {
   fonts: [
-    'bitcount-prop-single/500Medium/BitcountPropSingle_500Medium.ttf',
-    'inter/400Regular/Inter_400Regular.ttf',
-    'inter/600SemiBold/Inter_600SemiBold.ttf',
-  ].map((font) => require.resolve(`@expo-google-fonts/${font}`)),
+    `${FONTS}/bitcount-prop-single/500Medium/BitcountPropSingle_500Medium.ttf`,
+    `${FONTS}/inter/400Regular/Inter_400Regular.ttf`,
+    `${FONTS}/inter/600SemiBold/Inter_600SemiBold.ttf`,
+  ],
   widgets: [
     {
       name: 'Departures',
       description: 'The next trains from your nearest or favourite station.',
-      previewImage: fromRoot('assets/widget-preview.png'),
+      previewImage: './assets/widget-preview.png',
       targetCellWidth: 4,
       targetCellHeight: 2,
       minWidth: '250dp',

@@ -11,7 +11,12 @@ const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } =
 const withWearOs: ConfigPlugin = (config) =>
   withAndroidManifest(config, (mod) => {
     mod.modResults.manifest['uses-feature'] = [
-      { $: { 'android:name': 'android.hardware.type.watch' } },
+      {
+        $: {
+          'android:name': 'android.hardware.type.watch',
+          'android:required': 'true',
+        },
+      },
     ];
     addMetaDataItemToMainApplication(
       getMainApplicationOrThrow(mod.modResults),
