@@ -1,0 +1,93 @@
+import type { Line } from './route';
+
+const SWR = 'South Western Railway';
+
+/** Enough trains that two hours at Clapham Junction overflow one reply. */
+export const claphamLines: Line[] = [
+  {
+    operator: SWR,
+    coaches: 10,
+    every: 30,
+    leaves: [20, 9],
+    stops: `WAT 0 19, CLJ 8 5/3, RMD 16 1/2, TWI 20 5/3, FEL 26 2/1,
+      SNS 33 2/1, EGH 37 2/1, VIR 41 2/1, SNG 48 2/1, ACT 53 2/1, MAO 57 2/1,
+      BCE 60 2/1, WKM 67 2/1, WNS 70 2/1, WTI 72 2/1, EAR 75 2/1, RDG 80 6/5`,
+  },
+  {
+    operator: SWR,
+    coaches: 8,
+    every: 15,
+    leaves: [13, 8],
+    stops: `WAT 0 17, VXH 4 3/2, CLJ 10 6/4, PUT 14 3/2, RMD 20 1/2,
+      TWI 24 5/3, FEL 31 2/1, SNS 39 2/1, DAT 50 2/1, WNR 54 1`,
+  },
+  {
+    operator: SWR,
+    coaches: 8,
+    every: 10,
+    leaves: [2, 3],
+    stops: `WAT 0 5, VXH 4 8/7, CLJ 9 11/10, EAD 12 3/2, WIM 16 8/5,
+      SUR 24 3/1, ESH 28 4/1, WAL 34 2/1, WYB 38 3/2, WOK 49 3`,
+  },
+  {
+    operator: SWR,
+    coaches: 8,
+    every: 15,
+    leaves: [6, 9],
+    stops: `WAT 0 2, VXH 4 8/7, CLJ 9 11/10, WIM 16 8/5, RAY 19 3/2,
+      NEM 22 4/1, SUR 28 4/1, THD 33 2/1, HMC 36 1`,
+  },
+  {
+    operator: SWR,
+    coaches: 10,
+    every: 30,
+    leaves: [5, 3],
+    stops: `WAT 0 12, CLJ 7 9/7, WOK 26 4/2, BSK 46 2/3, WIN 62 2/1,
+      SOA 71 2/1, SOU 80 4/1, BCU 95 3/2, BMH 114 4/2, POO 126 2/1,
+      WRM 140 2/1, DCH 157 2/1, WEY 168 2`,
+  },
+  {
+    operator: 'Southern',
+    coaches: 12,
+    every: 15,
+    leaves: [14, 9],
+    stops: `VIC 0 17, CLJ 7 13/12, ECR 17 3/1, GTW 33 7/4, HHE 46 2/3,
+      BUG 52 2/1, BTN 64 4`,
+  },
+  {
+    operator: 'Southern',
+    coaches: 8,
+    every: 30,
+    leaves: [5, 12],
+    stops: `VIC 0 18, CLJ 7 13/12, ECR 18 3/1, GTW 35 5/4, TBD 40 3/2,
+      CRW 44 2/1, HRH 56 4/2, BAA 82 2/3, CCH 90 2/1, HAV 104 2/1,
+      FTN 113 3/1, PMS 117 2/1, PMH 121 3`,
+    portion: `HRH 60 4, BIG 69 2, PUL 76 2, ARU 86 2, FOD 91 2, BAA 96 1,
+      BOG 103 2`,
+  },
+  {
+    operator: 'Southern',
+    coaches: 10,
+    every: 10,
+    leaves: [1, 6],
+    via: 'HCB',
+    stops: `VIC 0 10, CLJ 7 15/14, BAL 13 1/2, MIJ 22 2/1, HCB 25 2/1,
+      CSH 28 2/1, SUO 32 2/1, CHE 35 2/1, EPS 42 2/3`,
+  },
+  {
+    operator: 'London Overground',
+    coaches: 5,
+    every: 10,
+    leaves: [0, 5],
+    stops: `CLJ 0 1, IMW 4 2/1, WBP 7 4/3, KPA 10 3/2, SPB 12 2/1, WIJ 21 4/5,
+      WHD 30 1/2, GPO 37 2/1, CMD 43 2/1, HHY 49 8/7, HKC 56 2/1, SRA 66 1`,
+  },
+  {
+    operator: 'London Overground',
+    coaches: 5,
+    every: 10,
+    leaves: [6, 2],
+    stops: `CLJ 0 2, WWR 6 2/1, CLP 8 2/1, DMK 13 2/1, PMR 16 2/1, SQE 25 1/2,
+      ZCW 27 3/2, ZLW 35 5/6, SDC 37 1/2, HOX 40 1/2, DLJ 45 3`,
+  },
+];

@@ -1,0 +1,111 @@
+import { HOUR, MINUTE, toUkWallTime, ukOffset } from '@contract/uk-time';
+
+import { reasonCode } from '../reasons';
+import { stationNames } from '../station-names';
+import { isCancelledAt, movementsAt } from '../train';
+import type { Movement, Stop, Train } from '../train';
+
+/** Part of a reply. Fields that are undefined never reach the wire. */
+export type Fields = Record<string, unknown>;
+
+type TimeType = 'Forecast' | 'Actual' | 'NoLog' | 'Delayed';
+
+const OPERATOR_CODES: Record<string, string> = {
+  'Avanti West Coast': 'VT',
+  CrossCountry: 'XC',
+  'East Midlands Railway': 'EM',
+  'Elizabeth Line': 'XR',
+  'Great Western Railway': 'GW',
+  'Greater Anglia': 'LE',
+  'London North Eastern Railway': 'GR',
+  'London Overground': 'LO',
+  Merseyrail: 'ME',
+  Northern: 'NT',
+  ScotRail: 'SR',
+  'South Western Railway': 'SW',
+  Southeastern: 'SE',
+  Southern: 'SN',
+  Thameslink: 'TL',
+  'Transport for Wales': 'AW',
+  'West Midlands Trains': 'LM',
+};
+
+function timeType(
+  train: Train,
+  stop: Stop,
+  { happens }: Movement,
+  now: number,
+): TimeType | undefined {
+  // Darwin goes on forecasting the timetable for a call that is cancelled.
+  if (isCancelledAt(train, stop)) return 'Forecast';
+  const isTracked = !train.noReport && !train.bus;
+  if (isTracked && now > happens) return 'Actual';
+  if (now >= happens + MINUTE) return 'NoLog';
+  if (train.noReport) return undefined;
+  return train.noEstimate ? 'Delayed' : 'Forecast';
+}
+
+function movementFields(
+  half: 'arrival' | 'departure',
+  movement?: Movement,
+  type?: TimeType,
+): Fields {
+  const fields: Fields = {};
+  const write = (name: string, value?: string): void => {
+    fields[name] = value;
+    fields[`${name}Specified`] = value !== undefined;
+  };
+  const timeIf = (wanted: TimeType): string | undefined =>
+    movement && type === wanted ? toUkWallTime(movement.happens) : undefined;
+
+  write(`st${half[0]}`, movement && toUkWallTime(movement.scheduled));
+  write(`et${half[0]}`, timeIf('Forecast'));
+  write(`at${half[0]}`, timeIf('Actual'));
+  write(`${half}Type`, type);
+  return fields;
+}
+
+/** What a board's row and a journey's location both say about a call. */
+export function callFields(train: Train, stop: Stop, now: number): Fields {
+  const { arrival, departure } = movementsAt(train, stop);
+  const typeOf = (movement?: Movement): TimeType | undefined =>
+    movement && timeType(train, stop, movement, now);
+  return {
+    ...movementFields('arrival', arrival, typeOf(arrival)),
+    ...movementFields('departure', departure, typeOf(departure)),
+    isCancelled: isCancelledAt(train, stop),
+    length: train.coaches ?? 0,
+    platform: stop.platform,
+    platformIsHidden: stop.platformHidden ?? false,
+    // The misspelling is the provider's.
+    serviceIsSupressed: false,
+  };
+}
+
+/** What a board's row and a journey both say about the train as a whole. */
+export function trainFields(train: Train): Fields {
+  const { id, operator = 'Great Western Railway', reason, stops } = train;
+  const code = reason && { near: false, Value: reasonCode(reason) };
+  const missesStops = stops.some((stop) => isCancelledAt(train, stop));
+  const isLate =
+    train.noEstimate ||
+    stops.some((stop) => stop.lateMinutes ?? train.lateMinutes);
+  return {
+    rid: id,
+    operator,
+    operatorCode: OPERATOR_CODES[operator] ?? 'ZZ',
+    isPassengerService: true,
+    cancelReason: missesStops ? code : undefined,
+    delayReason: isLate ? code : undefined,
+  };
+}
+
+/** A station, as every reply names one. */
+export function placeFields(crs: string): Fields {
+  return { locationName: stationNames.get(crs) ?? crs, crs };
+}
+
+/** A reply's `generatedAt`: the one time that carries an offset. */
+export function generatedAt(now: number): string {
+  return `${toUkWallTime(now)}.0000000+0${ukOffset(now) / HOUR}:00`;
+}
