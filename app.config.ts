@@ -7,11 +7,11 @@ import { version } from './package.json';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
-/** Raise this for each upload to a store. Every target takes it from here. */
-const BUILD_NUMBER = 1;
 const APP_ID = 'uk.amberdue.app';
 const SIGN_BLACK = '#0A0A0B';
 
+// Apple rejects an upload whose targets differ in this, so all of them read it.
+const buildNumber = Number(process.env.APP_BUILD_NUMBER || 1);
 const isWear = process.env.EXPO_PUBLIC_DEVICE === 'watch';
 
 // Absolute, because the dev entry extends this file from another project root.
@@ -57,7 +57,7 @@ const config: ExpoConfig = {
   icon: fromRoot('assets/icon.png'),
   ios: {
     bundleIdentifier: APP_ID,
-    buildNumber: String(BUILD_NUMBER),
+    buildNumber: String(buildNumber),
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     requireFullScreen: false,
@@ -85,7 +85,7 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     // Google Play wants a code of its own for each bundle of one listing.
-    versionCode: BUILD_NUMBER * 10 + (isWear ? 1 : 0),
+    versionCode: buildNumber * 10 + (isWear ? 1 : 0),
     adaptiveIcon: {
       foregroundImage: fromRoot('assets/adaptive-icon.png'),
       monochromeImage: fromRoot('assets/monochrome-icon.png'),

@@ -1,14 +1,13 @@
 import {
   AndroidConfig,
   withAndroidManifest,
+  withAndroidStyles,
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
-const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } =
-  AndroidConfig.Manifest;
+const { Manifest, Styles } = AndroidConfig;
 
-/** Declares the Android build as a watch app that works without its phone. */
-const withWearOs: ConfigPlugin = (config) =>
+const withWatchManifest: ConfigPlugin = (config) =>
   withAndroidManifest(config, (mod) => {
     mod.modResults.manifest['uses-feature'] = [
       {
@@ -18,12 +17,28 @@ const withWearOs: ConfigPlugin = (config) =>
         },
       },
     ];
-    addMetaDataItemToMainApplication(
-      getMainApplicationOrThrow(mod.modResults),
+    Manifest.addMetaDataItemToMainApplication(
+      Manifest.getMainApplicationOrThrow(mod.modResults),
       'com.google.android.wearable.standalone',
       'true',
     );
     return mod;
   });
+
+// A watch has no back button, and the template's theme is made for phones.
+const withSwipeToDismiss: ConfigPlugin = (config) =>
+  withAndroidStyles(config, (mod) => {
+    mod.modResults = Styles.assignStylesValue(mod.modResults, {
+      add: true,
+      parent: Styles.getAppThemeGroup(),
+      name: 'android:windowSwipeToDismiss',
+      value: 'true',
+    });
+    return mod;
+  });
+
+/** Makes the Android build a watch app that works without its phone. */
+const withWearOs: ConfigPlugin = (config) =>
+  withSwipeToDismiss(withWatchManifest(config));
 
 export default withWearOs;
