@@ -43,6 +43,7 @@ const androidWidget: WithAndroidWidgetsParams = {
 
 const phonePlugins: Plugins = [
   ['react-native-android-widget', androidWidget],
+  fromRoot('plugins/with-target-privacy.ts'),
   '@bacons/apple-targets',
 ];
 

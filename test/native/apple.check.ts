@@ -59,6 +59,10 @@ for (const [name, id] of Object.entries(ids)) {
     assert.ok(targets[id].files.includes(SIGN_FONT));
     assert.equal(targets[id].info.AmberdueBackendURL, 'https://rail.example');
   });
+
+  test(`the ${name} has a privacy manifest of its own`, () => {
+    assert.ok(targets[id].files.includes('PrivacyInfo.xcprivacy'));
+  });
 }
 
 test('the glance and widget are WidgetKit extensions that may locate', () => {
