@@ -41,6 +41,11 @@ export async function buildServer(
     frameworkErrors: sendThrown,
   });
   server.setErrorHandler(sendThrown);
+  // Fastify closes only the connections that are idle when it is told to stop.
+  // The rest would be kept alive after their last reply, and hold it open.
+  server.addHook('preClose', async () => {
+    server.server.keepAliveTimeout = 1;
+  });
 
   await server.register(cors, { origin: '*', methods: ['GET', 'HEAD'] });
   await server.register(rateLimit, {

@@ -22,7 +22,7 @@ export type ReplySender = (
   reply: FastifyReply,
   ready: ReadyReply,
   life: number,
-) => void;
+) => FastifyReply;
 
 export function makeReady(body: object): ReadyReply {
   const json = JSON.stringify(body);
@@ -55,14 +55,11 @@ export function createReplySender(): ReplySender {
       .header('vary', 'accept-encoding');
 
     if (headers['if-none-match']?.includes(ready.tag)) {
-      reply.code(304).send();
-      return;
+      return reply.code(304).send();
     }
     reply.header('content-type', 'application/json; charset=utf-8');
-    if (negotiate(headers['accept-encoding'] ?? '', ['gzip'])) {
-      reply.header('content-encoding', 'gzip').send(ready.gzipped);
-    } else {
-      reply.send(plainBodies.memo(ready));
-    }
+    return negotiate(headers['accept-encoding'] ?? '', ['gzip'])
+      ? reply.header('content-encoding', 'gzip').send(ready.gzipped)
+      : reply.send(plainBodies.memo(ready));
   };
 }

@@ -29,9 +29,9 @@ export function addRoutes(
     reply: FastifyReply,
     input: Result<Input, Failure>,
     find: (input: Input) => Outcome<Fetched<ReadyReply>>,
-  ): Promise<void> {
+  ): Promise<FastifyReply> {
     if (input.isErr()) return sendFailure(reply, input.error);
-    (await find(input.value)).match(
+    return (await find(input.value)).match(
       ({ value, fetchedAt }) => send(reply, value, lifeLeft(fetchedAt, now())),
       (failure) => sendFailure(reply, failure),
     );

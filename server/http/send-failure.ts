@@ -31,13 +31,16 @@ function explain(failure: Failure): [status: number, message: string] {
 }
 
 /** The one place where a failure becomes an HTTP reply. */
-export function sendFailure(reply: FastifyReply, failure: Failure): void {
+export function sendFailure(
+  reply: FastifyReply,
+  failure: Failure,
+): FastifyReply {
   const [status, message] = explain(failure);
   const body: FailureReply = { code: failure.kind, message };
   if (failure.kind === 'feedBusy') {
     reply.header('retry-after', Math.ceil(failure.retryAfterMs / SECOND));
   }
-  reply.code(status).header('cache-control', 'no-store').send(body);
+  return reply.code(status).header('cache-control', 'no-store').send(body);
 }
 
 /** Gives what Fastify, a plugin or a bug throws the shape of our failures. */

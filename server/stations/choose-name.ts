@@ -6,17 +6,20 @@ const ourNames = new Map(bundledStations.map(({ crs, name }) => [crs, name]));
 const DESCRIPTIONS = new Set(['airport', 'and', 'halt', 'rail', 'station']);
 
 // Names that have lingered in rail data after the signs were changed.
-const FORMER_NAMES = new Set(['Dunfermline Town']);
+const FORMER_NAMES = new Set(['Dunfermline Town', 'Lincoln Central']);
 
 function wordsOf(name: string): string[] {
   const plain = name.toLowerCase().replace(/['’]/g, '');
   return plain.match(/\p{L}{3,}/gu) ?? [];
 }
 
-/** True of "intl" in "prestwick international", and of a whole word. */
+/** True of "intl" in "international", and of "boxhill" in "box hill". */
 function isSpeltOutIn(word: string, words: string[]): boolean {
   const lettersInOrder = new RegExp(`^${[...word].join('.*')}`, 'u');
-  return words.some((other) => lettersInOrder.test(other));
+  return (
+    words.join('').includes(word) ||
+    words.some((other) => lettersInOrder.test(other))
+  );
 }
 
 function isNewName(ours: string, theirs: string): boolean {
