@@ -16,8 +16,8 @@ export const claphamLines: Line[] = [
   {
     operator: SWR,
     coaches: 8,
-    every: 15,
-    leaves: [13, 8],
+    every: 10,
+    leaves: [3, 8],
     stops: `WAT 0 17, VXH 4 3/2, CLJ 10 6/4, PUT 14 3/2, RMD 20 1/2,
       TWI 24 5/3, FEL 31 2/1, SNS 39 2/1, DAT 50 2/1, WNR 54 1`,
   },

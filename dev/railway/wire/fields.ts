@@ -10,6 +10,13 @@ export type Fields = Record<string, unknown>;
 
 type TimeType = 'Forecast' | 'Actual' | 'NoLog' | 'Delayed';
 
+interface Report {
+  type?: TimeType;
+  scheduled?: string;
+  expected?: string;
+  actual?: string;
+}
+
 const OPERATOR_CODES: Record<string, string> = {
   'Avanti West Coast': 'VT',
   CrossCountry: 'XC',
@@ -19,7 +26,6 @@ const OPERATOR_CODES: Record<string, string> = {
   'Greater Anglia': 'LE',
   'London North Eastern Railway': 'GR',
   'London Overground': 'LO',
-  Merseyrail: 'ME',
   Northern: 'NT',
   ScotRail: 'SR',
   'South Western Railway': 'SW',
@@ -45,34 +51,44 @@ function timeType(
   return train.noEstimate ? 'Delayed' : 'Forecast';
 }
 
-function movementFields(
-  half: 'arrival' | 'departure',
-  movement?: Movement,
-  type?: TimeType,
-): Fields {
-  const fields: Fields = {};
-  const write = (name: string, value?: string): void => {
-    fields[name] = value;
-    fields[`${name}Specified`] = value !== undefined;
+function report(
+  train: Train,
+  stop: Stop,
+  movement: Movement | undefined,
+  now: number,
+): Report {
+  if (!movement) return {};
+  const type = timeType(train, stop, movement, now);
+  return {
+    type,
+    scheduled: toUkWallTime(movement.scheduled),
+    expected: type === 'Forecast' ? toUkWallTime(movement.happens) : undefined,
+    actual: type === 'Actual' ? toUkWallTime(movement.happens) : undefined,
   };
-  const timeIf = (wanted: TimeType): string | undefined =>
-    movement && type === wanted ? toUkWallTime(movement.happens) : undefined;
-
-  write(`st${half[0]}`, movement && toUkWallTime(movement.scheduled));
-  write(`et${half[0]}`, timeIf('Forecast'));
-  write(`at${half[0]}`, timeIf('Actual'));
-  write(`${half}Type`, type);
-  return fields;
 }
 
 /** What a board's row and a journey's location both say about a call. */
 export function callFields(train: Train, stop: Stop, now: number): Fields {
-  const { arrival, departure } = movementsAt(train, stop);
-  const typeOf = (movement?: Movement): TimeType | undefined =>
-    movement && timeType(train, stop, movement, now);
+  const movements = movementsAt(train, stop);
+  const arrival = report(train, stop, movements.arrival, now);
+  const departure = report(train, stop, movements.departure, now);
   return {
-    ...movementFields('arrival', arrival, typeOf(arrival)),
-    ...movementFields('departure', departure, typeOf(departure)),
+    sta: arrival.scheduled,
+    staSpecified: Boolean(arrival.scheduled),
+    eta: arrival.expected,
+    etaSpecified: Boolean(arrival.expected),
+    ata: arrival.actual,
+    ataSpecified: Boolean(arrival.actual),
+    arrivalType: arrival.type,
+    arrivalTypeSpecified: Boolean(arrival.type),
+    std: departure.scheduled,
+    stdSpecified: Boolean(departure.scheduled),
+    etd: departure.expected,
+    etdSpecified: Boolean(departure.expected),
+    atd: departure.actual,
+    atdSpecified: Boolean(departure.actual),
+    departureType: departure.type,
+    departureTypeSpecified: Boolean(departure.type),
     isCancelled: isCancelledAt(train, stop),
     length: train.coaches ?? 0,
     platform: stop.platform,

@@ -60,9 +60,8 @@ function writeRow(call: Call, query: BoardQuery, now: number): Fields {
   const { train, stop } = call;
   const atFilter = filterStops(call, query);
   const place = ({ crs }: Stop): Fields => placeFields(crs);
-  return {
-    ...trainFields(train),
-    ...callFields(train, stop, now),
+  // Spreading this many fields would take most of a busy board's time.
+  return Object.assign(callFields(train, stop, now), trainFields(train), {
     origin: train.stops.slice(0, 1).map(place),
     destination: [
       ...train.stops
@@ -75,7 +74,7 @@ function writeRow(call: Call, query: BoardQuery, now: number): Fields {
     filterLocationCancelled:
       atFilter.length > 0 &&
       atFilter.every((each) => isCancelledAt(train, each)),
-  };
+  });
 }
 
 function unlessEmpty(list: Fields[]): Fields[] | undefined {
