@@ -13,6 +13,17 @@ const widgetInfoPlist = {
   NSWidgetWantsLocation: true,
 };
 
+/** Each target reads its App Group's UserDefaults, and tracks nothing. */
+const PRIVACY_MANIFEST = {
+  NSPrivacyTracking: false,
+  NSPrivacyAccessedAPITypes: [
+    {
+      NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+      NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+    },
+  ],
+};
+
 /**
  * Completes a target's config with what all three share. apple-targets has no
  * option for Info.plist keys or fonts and takes both from the target's folder,
@@ -23,6 +34,8 @@ function defineTarget(config, { infoPlist, ...target }) {
   const keys = {
     AmberdueAppGroup: appGroup,
     AmberdueBackendURL: process.env.EXPO_PUBLIC_BACKEND_URL ?? '',
+    // As in the phone app, so that a backend on the local network can be used.
+    NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
     NSLocationWhenInUseUsageDescription: `${config.name} finds your nearest station. Your position stays on this device.`,
     UIAppFonts: [path.basename(SIGN_FONT)],
     ...infoPlist,
@@ -37,6 +50,10 @@ function defineTarget(config, { infoPlist, ...target }) {
         target.type,
       );
       await fs.writeFile(path.join(folder, 'Info.plist'), plist.build(keys));
+      await fs.writeFile(
+        path.join(folder, 'PrivacyInfo.xcprivacy'),
+        plist.build(PRIVACY_MANIFEST),
+      );
       await fs.copyFile(SIGN_FONT, path.join(folder, path.basename(SIGN_FONT)));
       return mod;
     },

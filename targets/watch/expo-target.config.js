@@ -11,6 +11,7 @@ module.exports = (config) =>
     frameworks: ['CoreLocation', 'SwiftUI', 'WatchConnectivity', 'WidgetKit'],
     infoPlist: {
       NSUserActivityTypes: [`${config.ios.bundleIdentifier}.board`],
+      WKApplication: true,
       WKRunsIndependentlyOfCompanionApp: true,
     },
   });
