@@ -1,36 +1,39 @@
-import MiniSearch from 'minisearch';
-
 import type { Station } from '@contract/replies';
+
+import { COST } from './costs';
+import { matchForgivingly } from './match-forgivingly';
+import { createMatcher } from './match-names';
+import { buildNameIndex } from './name-index';
+import { rank } from './rank';
+import { asTyped } from './spellings';
+import { formsOf, typedWords, wordsOf } from './words';
 
 const MOST_RESULTS = 30;
 
-function wordsOf(text: string): string[] {
-  return (
-    text
-      .slice(0, 80)
-      .toLowerCase()
-      .replace(/['’]/g, '')
-      .match(/[a-z0-9]+/g) ?? []
-  );
-}
-
-/** Builds a search over the stations. It answers best first, 30 at most. */
+/**
+ * Indexes the stations, which takes a few frames, and returns their search.
+ * The search takes a name or a code, and answers best first with 30 at most.
+ */
 export function createStationSearch(
   stations: readonly Station[],
 ): (typed: string) => Station[] {
-  const index = new MiniSearch({ fields: ['crs', 'name'], tokenize: wordsOf });
-  index.addAll(stations.map((station, id) => ({ ...station, id })));
-  return (typed) =>
-    index
-      .search(typed, { prefix: true, combineWith: 'AND' })
-      .slice(0, MOST_RESULTS)
-      .flatMap(({ id }) => stations[id] ?? []);
+  const index = buildNameIndex(stations);
+
+  return (typed) => {
+    const words = typedWords(typed);
+    const code = words.join(' ').toUpperCase();
+    const station = stations.find(({ crs }) => crs === code);
+    const matches = station
+      ? [{ station, cost: COST.code }, ...createMatcher(asTyped, index)(words)]
+      : matchForgivingly(words, index);
+    return rank(matches).slice(0, MOST_RESULTS);
+  };
 }
 
-/** Whether each typed word starts a word of the text. */
+/** Whether each typed word starts a word of the text, in any of its forms. */
 export function matchesText(typed: string, text: string): boolean {
-  const words = wordsOf(text);
-  return wordsOf(typed).every((start) =>
-    words.some((word) => word.startsWith(start)),
+  const forms = wordsOf(text).flatMap(formsOf);
+  return typedWords(typed).every((start) =>
+    forms.some((form) => form.startsWith(start)),
   );
 }
