@@ -3,6 +3,7 @@ export const storageKeys = {
   boardCache: 'amberdue.boardCache.v1',
   entitlement: 'amberdue.entitlement.v1',
   favourites: 'amberdue.favourites.v1',
+  phoneBackend: 'amberdue.phoneBackend.v1',
   searchIndex: 'amberdue.searchIndex.v1',
   settings: 'amberdue.settings.v1',
   snapshot: 'amberdue.snapshot.v1',

@@ -15,6 +15,7 @@ export const colors = {
   delete: '#D70015',
   fill: 'rgba(120,120,128,0.2)',
   line: 'rgba(161,161,168,0.16)',
+  shade: 'rgba(0,0,0,0.4)',
   outline: 'rgba(161,161,168,0.35)',
 } as const;
 
