@@ -28,12 +28,12 @@ function failureFrom(error: unknown): FeedFailure {
   return { kind: backendIsAtFault ? 'unavailable' : 'offline' };
 }
 
-/** The client of our backend, at a fixed address or one looked up each time. */
+/** The client of our backend, whose address is looked up for each call. */
 export function createHttpRailClient(
-  address: string | (() => Promise<string>),
+  address: () => Promise<string>,
 ): RailClient {
   async function getJson(path: string): Promise<unknown> {
-    const prefixUrl = typeof address === 'string' ? address : await address();
+    const prefixUrl = await address();
     // ky's own timeout ends at the headers, and a tunnel can stall the body.
     const abort = new AbortController();
     const timer = setTimeout(() => abort.abort(), TIMEOUT + SECOND);

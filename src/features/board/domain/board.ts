@@ -23,3 +23,8 @@ export function boardKey({ stationCrs, type, filterCrs }: Board): string {
 export function rowKey(service: Service): string {
   return `${service.serviceId}@${service.scheduled}`;
 }
+
+/** The train that a sign describes: the first that is running. */
+export function firstTrain(services: readonly Service[]): Service | undefined {
+  return services.find(({ status }) => status !== 'cancelled');
+}

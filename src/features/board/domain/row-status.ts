@@ -5,7 +5,9 @@ export type RowStatus =
   | { kind: 'onTime' | 'delayed' | 'cancelled' | 'noReport' }
   | { kind: 'expected' | 'gone'; time: string };
 
-export function rowStatus(service: Service): RowStatus {
+export function rowStatus(
+  service: Pick<Service, 'status' | 'expected' | 'actual'>,
+): RowStatus {
   if (service.status === 'cancelled') return { kind: 'cancelled' };
   if (service.actual) return { kind: 'gone', time: service.actual };
   if (service.status === 'onTime') return { kind: 'onTime' };

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SignText } from '@/core/components/sign-text';
+import { space } from '@/core/theme';
+import { useTextScale } from '@/core/theme/appearance';
+
+import { shortOperator } from '../../domain/feed-wording';
+import type { Row } from '../row-notes';
+import {
+  NoteLines,
+  PlaceCell,
+  PlatformCell,
+  StatusAndOperator,
+  StatusCell,
+  TimeCell,
+} from './row-cells';
+import { columns, type RowLayout } from './row-layout';
+
+interface Props {
+  row: Row;
+}
+
+function StackedFace({ row }: Props): ReactNode {
+  return (
+    <View style={styles.grow}>
+      <View style={styles.line}>
+        <TimeCell row={row} size={20} width={columns.time} />
+        <PlatformCell row={row} size={30} />
+      </View>
+      <PlaceCell row={row} size={18} />
+      <StatusAndOperator row={row} />
+      <NoteLines row={row} />
+    </View>
+  );
+}
+
+function CompactFace({ row }: Props): ReactNode {
+  return (
+    <>
+      <TimeCell row={row} size={20} width={columns.time} />
+      <View style={styles.grow}>
+        <View style={styles.line}>
+          <View style={styles.place}>
+            <PlaceCell row={row} size={20} />
+            <StatusAndOperator row={row} />
+          </View>
+          <PlatformCell row={row} size={30} />
+        </View>
+        <NoteLines row={row} />
+      </View>
+    </>
+  );
+}
+
+function ConcourseFace({ row }: Props): ReactNode {
+  const scale = useTextScale();
+  return (
+    <>
+      <TimeCell row={row} size={26} width={columns.concourseTime} />
+      <View style={styles.place}>
+        <PlaceCell row={row} size={26} />
+        <SignText tone="dimAmber">
+          {shortOperator(row.service.operator)}
+        </SignText>
+        <NoteLines row={row} />
+      </View>
+      <View style={[styles.status, { width: columns.status * scale }]}>
+        <StatusCell row={row} size={20} />
+      </View>
+      <View style={[styles.end, { width: columns.concoursePlatform * scale }]}>
+        <PlatformCell row={row} size={30} />
+      </View>
+    </>
+  );
+}
+
+export const rowFaces: Record<RowLayout, (props: Props) => ReactNode> = {
+  stacked: StackedFace,
+  compact: CompactFace,
+  concourse: ConcourseFace,
+};
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', justifyContent: 'space-between' },
+  grow: { flex: 1 },
+  place: { flex: 1, paddingRight: space.small },
+  status: { paddingTop: space.tiny },
+  end: { alignItems: 'flex-end' },
+});

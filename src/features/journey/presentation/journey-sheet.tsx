@@ -1,0 +1,29 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+
+import { Sheet } from '@/core/components/sheet';
+import { t } from '@/core/l10n';
+import { useIsShort } from '@/core/theme/use-width-band';
+
+import type { Subject } from '../domain/train-here';
+import { JourneyDetail, type Scroller } from './journey-detail';
+
+interface Props {
+  subject: Subject;
+  onClose: () => void;
+}
+
+export function JourneySheet({ subject, onClose }: Props): ReactNode {
+  const height = useIsShort() ? '100%' : '80%';
+  return (
+    <Sheet label={t('journey.title')} height={height} onClose={onClose}>
+      <JourneyDetail
+        key={subject.train.serviceId}
+        subject={subject}
+        Scroller={BottomSheetScrollView as Scroller}
+        onBack={onClose}
+        onGone={onClose}
+      />
+    </Sheet>
+  );
+}
