@@ -51,3 +51,8 @@ export function withUseAt(entitlement: Entitlement, at: number): Entitlement {
     ? { ...entitlement, trialStartedAt: toIso(at) }
     : entitlement;
 }
+
+/** A part of a day counts as a day. */
+export function trialDaysLeft({ trialEndsAt }: Pass, now: number): number {
+  return trialEndsAt ? Math.ceil((Date.parse(trialEndsAt) - now) / DAY) : 0;
+}
