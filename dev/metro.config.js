@@ -1,0 +1,10 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(module.path);
+
+// The app's source is outside this project, and fast refresh must see it.
+config.watchFolders = [path.join(module.path, '..')];
+
+module.exports = config;

@@ -1,0 +1,38 @@
+import { existsSync } from 'node:fs';
+
+import { concurrently } from 'concurrently';
+
+import { usesLiveFeed } from './uses-live-feed';
+
+if (existsSync('.env')) process.loadEnvFile();
+
+const appPort = process.env.APP_PORT?.trim() || '8081';
+const isLive = usesLiveFeed(process.env);
+
+const appEnv = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  // A release's address may be in .env, but development has its own backend.
+  EXPO_PUBLIC_BACKEND_URL: '',
+  EXPO_PUBLIC_DEV_BACKEND_PORT: process.env.PORT?.trim() || '8787',
+  EXPO_PUBLIC_DEV_FEED: isLive ? 'live' : 'simulated',
+};
+
+console.log(`
+Amberdue, on ${isLive ? 'the live feed' : 'simulated trains'}. Ctrl-C stops everything.
+
+  Open http://localhost:${appPort}
+`);
+
+concurrently(
+  [
+    { name: 'backend', command: 'tsx dev/server.ts' },
+    {
+      name: 'app',
+      command: `expo start dev --dev-client --port ${appPort}`,
+      env: appEnv,
+    },
+  ],
+  { killOthersOn: ['failure', 'success'] },
+).result.catch(() => (process.exitCode = 1));

@@ -1,0 +1,1 @@
+export { UnmatchedRoute as default } from '@/features/links/presentation/unmatched-route';

@@ -1,0 +1,1 @@
+export { BoardRoute as default } from '@/features/links/presentation/board-route';

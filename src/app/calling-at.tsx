@@ -1,0 +1,1 @@
+export { CallingPointScreen as default } from '@/features/stations/presentation/calling-point-screen';

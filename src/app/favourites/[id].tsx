@@ -1,0 +1,1 @@
+export { EditFavouriteScreen as default } from '@/features/favourites/presentation/edit-favourite-screen';

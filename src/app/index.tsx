@@ -1,0 +1,1 @@
+export { LocatingScreen as default } from '@/features/launch/presentation/locating-screen';
