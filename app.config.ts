@@ -43,7 +43,6 @@ const androidWidget: WithAndroidWidgetsParams = {
 
 const phonePlugins: Plugins = [
   ['react-native-android-widget', androidWidget],
-  fromRoot('plugins/with-target-privacy.ts'),
   '@bacons/apple-targets',
 ];
 
