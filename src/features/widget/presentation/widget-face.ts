@@ -63,11 +63,12 @@ export function faceRow(
   { type, filterCrs }: Board,
   { nameOf }: Directory,
 ): FaceRow {
-  const row = {
+  const tone = statusTone(service);
+  const row: FaceRow = {
     time: formatClock(service.scheduled),
     place: placeOf(service, type),
     status: statusText(service, type),
-    tone: statusTone(service),
+    tone: tone === 'amber' ? 'dimAmber' : tone,
     platform: platformText(service),
     spoken: spokenRow(service, type),
   };

@@ -41,7 +41,7 @@ export function WidgetRow({ face, row, size }: Props): ReactElement {
   return (
     <Slot {...opening(face)} accessibilityLabel={row.spoken}>
       {!isStacked && time}
-      <FlexWidget style={{ flex: 1, width: 0 }}>
+      <FlexWidget style={{ flex: 1, width: 0, marginRight: space.tiny }}>
         {name}
         {isStacked && (
           <FlexWidget style={{ flexDirection: 'row' }}>
