@@ -8,7 +8,7 @@ import type { Speller } from './spellings';
 export interface Match {
   station: Station;
   cost: number;
-  /** All of one of its names was typed, perhaps with a slip. */
+  /** All of one of its names was typed in order, perhaps with a slip. */
   isWhole: boolean;
   hasSlip: boolean;
 }
@@ -57,7 +57,9 @@ function matchOf(name: Name, hits: Hit[]): Match {
   let cost = 0;
   let covered = 0;
   let nextWord = 0;
-  for (const { run, cost: own } of hits) {
+  let isWhole = true;
+  for (const { run, finished, cost: own } of hits) {
+    isWhole &&= finished && run.firstWord === nextWord;
     cost += own;
     if (run.firstWord !== nextWord) {
       cost += covered === 0 ? COST.notFromTheStart : COST.outOfSequence;
@@ -66,12 +68,11 @@ function matchOf(name: Name, hits: Hit[]): Match {
     covered += nextWord - run.firstWord;
   }
   const hasSlip = cost >= COST.slip;
-  const isWhole =
-    covered === name.wordCount && hits.every((hit) => hit.finished);
-  if (isWhole) {
-    cost += name.isOnSign && !hasSlip ? COST.exactSignName : COST.wholeName;
-  } else if (covered < name.wordCount) {
+  if (covered < name.wordCount) {
+    isWhole = false;
     cost += COST.wordsLeftOver;
+  } else if (isWhole) {
+    cost += name.isOnSign && !hasSlip ? COST.exactSignName : COST.wholeName;
   }
   return { station: name.station, cost, isWhole, hasSlip };
 }
