@@ -8,13 +8,15 @@ import type { Visit } from './wire/fields';
 import type { Reasons } from './wire/reference';
 import { platformOf } from './withheld';
 
+type NamedLocation = Pick<End, 'crs' | 'locationName'>;
+
 /** A train as it is seen from one station. */
 export interface Sighting {
   serviceId: string;
   operator?: string;
   isBus: boolean;
-  origins: End[];
-  destinations: End[];
+  origins: NamedLocation[];
+  destinations: NamedLocation[];
   via?: string;
   /** One entry for each coach. */
   formation?: unknown[];
@@ -22,8 +24,10 @@ export interface Sighting {
   timing: Timing;
 }
 
-function namesOf(ends: End[]): string {
-  const names = ends.map((end) => chooseName(end.crs, end.locationName));
+function joinLocationNames(locations: NamedLocation[]): string {
+  const names = locations.map(({ crs, locationName }) =>
+    chooseName(crs, locationName),
+  );
   return [...new Set(names)].join(' and ');
 }
 
@@ -48,8 +52,8 @@ export function toService(sighting: Sighting, reasons: Reasons): Service {
   const status = statusOf({ scheduled, expected, cancelled, delayed });
   return {
     serviceId: sighting.serviceId,
-    origin: namesOf(sighting.origins),
-    destination: namesOf(sighting.destinations),
+    origin: joinLocationNames(sighting.origins),
+    destination: joinLocationNames(sighting.destinations),
     operator: sighting.operator ?? '',
     scheduled,
     expected,

@@ -89,11 +89,10 @@ export function createDarwinApi(
       const { time, minutes } = toWireWindow(period);
       const path = `GetArrivalDepartureBoardByCRS/${crs}/${time}`;
       const query = {
-        numRows: PAGE_ROWS,
-        timeWindow: minutes,
+        numRows: String(PAGE_ROWS),
+        timeWindow: String(minutes),
         services: 'PB',
-        filterCRS: filter?.crs,
-        filterType: filter?.type,
+        ...(filter && { filterCRS: filter.crs, filterType: filter.type }),
       };
       const call: Call = { product: 'boards', path, query, deadline };
       return (await get(call, readBoardPage)).map(stamp);

@@ -1,5 +1,4 @@
 import type { FastifyBaseLogger } from 'fastify';
-import ky from 'ky';
 import { err, fromThrowable, type Result } from 'neverthrow';
 
 import { MINUTE, SECOND } from '@contract/uk-time';
@@ -7,15 +6,16 @@ import { MINUTE, SECOND } from '@contract/uk-time';
 import { version } from '../../../package.json';
 import type { Failure, Outcome } from '../../failure';
 import type { Product, ProductAccess } from '../products';
+import { sendGetRequest, type HttpResponse } from './http-get';
 
-const USUAL_REST = 10 * SECOND;
-const LONGEST_REST = 5 * MINUTE;
+const DEFAULT_RETRY_AFTER_MS = 10 * SECOND;
+const MAX_RETRY_AFTER_MS = 5 * MINUTE;
 
 /** One GET to the provider. */
 export interface Call {
   product: Product;
   path: string;
-  query?: Record<string, string | number | undefined>;
+  query?: Record<string, string>;
   /** Shared by all the calls that one of our replies needs. */
   deadline: AbortSignal;
 }
@@ -25,57 +25,56 @@ const parseJson = fromThrowable(
   (): Failure => ({ kind: 'feedUnreadable' }),
 );
 
-function interpret(response: Response, body: string): Result<unknown, Failure> {
-  if (response.ok) return parseJson(body);
-  if (response.status === 429) {
-    const asked = Number(response.headers.get('retry-after')) * SECOND;
-    const retryAfterMs = asked > 0 ? Math.min(asked, LONGEST_REST) : USUAL_REST;
+function parseResponse(response: HttpResponse): Result<unknown, Failure> {
+  const { status, headers, body } = response;
+  if (status === 200) return parseJson(body);
+  if (status === 429) {
+    const requestedMs = Number(headers['retry-after']) * SECOND;
+    const retryAfterMs =
+      requestedMs > 0
+        ? Math.min(requestedMs, MAX_RETRY_AFTER_MS)
+        : DEFAULT_RETRY_AFTER_MS;
     return err({ kind: 'feedBusy', retryAfterMs });
   }
   // RouteFailed is the gateway's 500 for an operation outside the product.
-  const mayPass = response.status >= 500 && !body.includes('RouteFailed');
+  const mayPass = status >= 500 && !body.includes('RouteFailed');
   return err({ kind: 'feedFailed', mayPass });
 }
 
 /**
- * Makes one attempt at a call and logs it. The provider's body and the text of
- * an error stay out of the log, because either could repeat the key.
+ * Sends one request, with no retry, and logs it. The response body and the
+ * error message are not logged, because either could contain `access.key`.
  */
 export async function sendCall(
   { product, path, query, deadline }: Call,
   access: ProductAccess,
   log: FastifyBaseLogger,
 ): Outcome<unknown> {
-  const began = performance.now();
-  const facts: Record<string, unknown> = { product, path };
+  const url = new URL(`${access.url}/${path}`);
+  url.search = new URLSearchParams(query).toString();
+  const startTime = performance.now();
+  const logFields: Record<string, unknown> = { product, path };
   let result: Result<unknown, Failure>;
   try {
-    const response = await ky.get(path, {
-      prefixUrl: access.url,
-      searchParams: query,
+    const response = await sendGetRequest(url, {
       headers: {
         accept: 'application/json',
+        'accept-encoding': 'identity',
         'user-agent': `Amberdue/${version}`,
         'x-apikey': access.key,
       },
-      // Following a redirect would hand the key to whatever it names.
-      redirect: 'manual',
-      // A second attempt has to be paced, so the caller makes it.
-      retry: 0,
       signal: deadline,
-      throwHttpErrors: false,
-      timeout: false,
     });
-    facts.status = response.status;
-    result = interpret(response, await response.text());
+    logFields.status = response.status;
+    result = parseResponse(response);
   } catch (error) {
-    facts.cause = (error as { cause?: { code?: string } }).cause?.code;
+    logFields.cause = (error as NodeJS.ErrnoException).code;
     result = deadline.aborted
       ? err({ kind: 'feedTimeout' })
       : err({ kind: 'feedFailed', mayPass: true });
   }
-  facts.ms = Math.round(performance.now() - began);
-  if (result.isOk()) log.info(facts, 'provider call');
-  else log.warn({ ...facts, failure: result.error.kind }, 'provider call');
+  logFields.ms = Math.round(performance.now() - startTime);
+  if (result.isOk()) log.info(logFields, 'provider call');
+  else log.warn({ ...logFields, failure: result.error.kind }, 'provider call');
   return result;
 }

@@ -1,5 +1,5 @@
 import type { Result } from 'neverthrow';
-import { z } from 'zod/v3';
+import * as z from 'zod';
 
 import type { Failure } from '../../failure';
 import {

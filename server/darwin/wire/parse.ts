@@ -1,10 +1,10 @@
 import { err, ok, type Result } from 'neverthrow';
-import type { z } from 'zod/v3';
+import type * as z from 'zod';
 
 import type { Failure } from '../../failure';
 
 /** A schema that takes whatever the provider sent. */
-export type Schema<T> = z.ZodType<T, z.ZodTypeDef, unknown>;
+export type Schema<T> = z.ZodType<T>;
 
 /** Reports the names of the fields that could not be read. */
 export type Complain = (message: string, fields: string[]) => void;
