@@ -81,17 +81,21 @@ function overlap(a: Run, b: Run): boolean {
   return a.firstWord <= b.lastWord && b.firstWord <= a.lastWord;
 }
 
-/** Each way to give every typed word its own part of the name. */
-function waysToMatch(
+/** Returns the lowest-cost assignment of query words to disjoint runs of `name`. */
+function findBestMatch(
   name: Name,
   hits: Map<Name, Hit[]>[],
-  taken: Hit[],
-): Match[] {
-  const options = hits[taken.length]?.get(name);
-  if (!options) return [matchOf(name, taken)];
-  return options
-    .filter((hit) => !taken.some(({ run }) => overlap(run, hit.run)))
-    .flatMap((hit) => waysToMatch(name, hits, [...taken, hit]));
+  assignedHits: Hit[],
+): Match | undefined {
+  const options = hits[assignedHits.length]?.get(name);
+  if (!options) return matchOf(name, assignedHits);
+  let best: Match | undefined;
+  for (const hit of options) {
+    if (assignedHits.some(({ run }) => overlap(run, hit.run))) continue;
+    const match = findBestMatch(name, hits, [...assignedHits, hit]);
+    if (match && (!best || match.cost < best.cost)) best = match;
+  }
+  return best;
 }
 
 /**
@@ -116,6 +120,8 @@ export function createMatcher(
       );
       if (names.length === 0) break;
     }
-    return names?.flatMap((name) => waysToMatch(name, hits, [])) ?? [];
+    return (names ?? [])
+      .map((name) => findBestMatch(name, hits, []))
+      .filter((match) => match !== undefined);
   };
 }

@@ -68,9 +68,10 @@ function addName(runs: Runs, station: Station, text: string): void {
         const letters = stem.letters + form;
         const lastWordOffset = stem.letters.length;
         const abbreviated = stem.abbreviated || form !== word;
-        const alike = runs.get(letters) ?? [];
-        alike.push({ name, firstWord, lastWord, lastWordOffset, abbreviated });
-        runs.set(letters, alike);
+        const run = { name, firstWord, lastWord, lastWordOffset, abbreviated };
+        const existingRuns = runs.get(letters);
+        if (existingRuns) existingRuns.push(run);
+        else runs.set(letters, [run]);
         grown.push({ letters, firstWord, abbreviated });
       }
     }
