@@ -19,6 +19,9 @@ const untranspiled = [
 const common = {
   moduleNameMapper,
   modulePathIgnorePatterns: ['<rootDir>/(dist|.cache|.build)/'],
+  transform: {
+    '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }],
+  },
   transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`],
 };
 
@@ -38,9 +41,6 @@ module.exports = {
       ...common,
       displayName: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
-      transform: {
-        '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }],
-      },
     },
     screensOn('ios'),
     screensOn('android'),
