@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import type { ExpoConfig } from 'expo/config';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
@@ -14,12 +12,8 @@ const SIGN_BLACK = '#0A0A0B';
 const buildNumber = Number(process.env.APP_BUILD_NUMBER || 1);
 const isWear = process.env.EXPO_PUBLIC_DEVICE === 'watch';
 
-// Absolute, because the dev entry extends this file from another project root.
-const fromRoot = (file: string): string => path.join(__dirname, file);
-
 const FONTS = './node_modules/@expo-google-fonts';
 
-// This plugin takes relative paths, and reads them only during a prebuild.
 const androidWidget: WithAndroidWidgetsParams = {
   fonts: [
     `${FONTS}/bitcount-prop-single/500Medium/BitcountPropSingle_500Medium.ttf`,
@@ -34,7 +28,7 @@ const androidWidget: WithAndroidWidgetsParams = {
       targetCellWidth: 4,
       targetCellHeight: 2,
       minWidth: '250dp',
-      minHeight: '110dp',
+      minHeight: '180dp',
       resizeMode: 'horizontal|vertical',
       updatePeriodMillis: 30 * 60 * 1000,
     },
@@ -54,7 +48,7 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'dark',
   backgroundColor: SIGN_BLACK,
-  icon: fromRoot('assets/icon.png'),
+  icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: String(buildNumber),
@@ -87,8 +81,8 @@ const config: ExpoConfig = {
     // Google Play wants a code of its own for each bundle of one listing.
     versionCode: buildNumber * 10 + (isWear ? 1 : 0),
     adaptiveIcon: {
-      foregroundImage: fromRoot('assets/adaptive-icon.png'),
-      monochromeImage: fromRoot('assets/monochrome-icon.png'),
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: SIGN_BLACK,
     },
     blockedPermissions: [
@@ -100,7 +94,7 @@ const config: ExpoConfig = {
   },
   web: {
     output: 'single',
-    favicon: fromRoot('assets/favicon.png'),
+    favicon: './assets/favicon.png',
     lang: 'en-GB',
     themeColor: SIGN_BLACK,
   },
@@ -109,7 +103,7 @@ const config: ExpoConfig = {
     [
       'expo-splash-screen',
       {
-        image: fromRoot('assets/splash.png'),
+        image: './assets/splash.png',
         imageWidth: 160,
         backgroundColor: SIGN_BLACK,
       },
@@ -124,7 +118,7 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    ...(isWear ? [fromRoot('plugins/with-wear-os.ts')] : phonePlugins),
+    ...(isWear ? ['./plugins/with-wear-os.ts'] : phonePlugins),
   ],
 };
 

@@ -1,10 +1,20 @@
 import { getConfig, type ExpoConfig } from 'expo/config';
 import path from 'node:path';
 
-const root = path.join(__dirname, '..');
-const { exp } = getConfig(root, { skipPlugins: true, isPublicConfig: true });
+const projectRoot = path.join(__dirname, '..');
+const { exp } = getConfig(projectRoot, {
+  skipPlugins: true,
+  isPublicConfig: true,
+});
 
-// Native projects are generated from the root, so no plugin needs to run here.
-const config: ExpoConfig = { ...exp, plugins: [] };
+const config: ExpoConfig = {
+  ...exp,
+  // Native projects are generated from the root config, not from this one.
+  plugins: [],
+  android: { ...exp.android, adaptiveIcon: undefined },
+  // Asset paths are relative to dev/.
+  icon: `../${exp.icon}`,
+  web: { ...exp.web, favicon: `../${exp.web?.favicon}` },
+};
 
 export default config;

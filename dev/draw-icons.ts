@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
-import { chromiumPath } from '../test/support/chromium';
+import { getChromiumOptions } from '../test/support/chromium';
 
 const BLACK = '#0A0A0B';
 const AMBER = '#FFB000';
@@ -90,7 +90,7 @@ const pictures = [
 ];
 
 async function draw(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: chromiumPath() });
+  const browser = await chromium.launch(getChromiumOptions());
   for (const { name, width, height = width, html } of pictures) {
     const page = await browser.newPage({ viewport: { width, height } });
     await page.setContent(`<!doctype html><body style="margin:0">${html}`);

@@ -13,6 +13,8 @@ const appEnv = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
+  // Metro cannot serve a lazy import from outside the dev/ project root.
+  EXPO_NO_METRO_LAZY: '1',
   // A release's address may be in .env, but development has its own backend.
   EXPO_PUBLIC_BACKEND_URL: '',
   EXPO_PUBLIC_DEV_BACKEND_PORT: process.env.PORT?.trim() || '8787',

@@ -1,18 +1,22 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-/** The browser named by `CHROMIUM_PATH`, or else the one on `PATH`. */
-export function chromiumPath(): string {
-  const found =
-    process.env.CHROMIUM_PATH ||
-    (process.env.PATH ?? '')
-      .split(delimiter)
-      .flatMap((folder) => NAMES.map((name) => join(folder, name)))
-      .find((path) => existsSync(path));
-  if (!found) {
+function findChromiumOnPath(): string | undefined {
+  return (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((directory) =>
+      EXECUTABLE_NAMES.map((name) => join(directory, name)),
+    )
+    .find((path) => existsSync(path));
+}
+
+/** Returns Playwright launch options for `CHROMIUM_PATH`, or Chromium on `PATH`. */
+export function getChromiumOptions(): { executablePath: string } {
+  const executablePath = process.env.CHROMIUM_PATH || findChromiumOnPath();
+  if (!executablePath) {
     throw new Error('Chromium is not on PATH. Add it, or set CHROMIUM_PATH.');
   }
-  return found;
+  return { executablePath };
 }

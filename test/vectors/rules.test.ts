@@ -7,7 +7,7 @@ import { boardLink } from '@/features/links/domain/board-link';
 import { accessAt, isActive } from '@/features/premium/domain/entitlement';
 import { createDirectory } from '@/features/stations/domain/directory';
 import {
-  boardTitle,
+  formatWidgetTitle,
   faceRow,
 } from '@/features/widget/presentation/widget-face';
 import { boardSchema } from '@contract/board-request';
@@ -43,7 +43,7 @@ test.each(rows.cases)('row: $name', ({ board, service, row }) => {
 
 test.each(boards.cases)('board: $link', ({ board, serviceId, link, title }) => {
   expect(boardLink(boardSchema.parse(board), serviceId)).toBe(link);
-  expect(boardTitle(boardSchema.parse(board), directory)).toBe(title);
+  expect(formatWidgetTitle(boardSchema.parse(board), directory)).toBe(title);
 });
 
 test.each(clocks.cases)('$instant reads $clock', ({ instant, clock }) => {

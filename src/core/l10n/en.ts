@@ -65,6 +65,8 @@ export const en = {
   board: {
     departures: {
       name: 'Departures',
+      title: '{{station}}',
+      filteredTitle: '{{station}} to {{filter}}',
       place: 'Destination',
       train: '{{time}} to {{place}}',
       bus: '{{time}} bus to {{place}}',
@@ -77,6 +79,8 @@ export const en = {
     },
     arrivals: {
       name: 'Arrivals',
+      title: '{{station}} arrivals',
+      filteredTitle: '{{station}} from {{filter}}',
       place: 'From',
       train: '{{time}} from {{place}}',
       bus: '{{time}} bus from {{place}}',
@@ -142,6 +146,7 @@ export const en = {
     coaches_other: '{{count}} coaches',
     left: 'Left {{time}}',
     nextStop: 'Next stop',
+    startsHere: 'Starts here',
     hereNow: 'Here now',
     yourStop: 'Your stop',
     passed: 'passed',
@@ -189,9 +194,6 @@ export const en = {
     duplicate: 'That board is already a favourite: {{name}}',
     open: 'Open this board',
     save: 'Save',
-    departuresName: '{{station}} to {{filter}}',
-    arrivalsName: '{{station}} from {{filter}}',
-    allArrivalsName: '{{station}} arrivals',
   },
   premium: {
     title: 'Premium',
@@ -270,10 +272,6 @@ export const en = {
   watch: {
     locked: 'Unlock on your phone',
     lockedAdvice: 'The watch is part of Premium.',
-    boards: 'Boards',
-    otherBoards: 'Other boards',
-    noBoards: 'Favourites from your phone appear here.',
-    allowLocation: 'Allow it in Settings.',
   },
   crash: {
     title: 'Something went wrong',
@@ -288,10 +286,5 @@ export const en = {
     noData: 'No live data',
     allGone: 'Tap for later trains',
     missesFilter: 'Skips {{crs}}',
-    departures: { all: '{{station}}', filtered: '{{station}} to {{filter}}' },
-    arrivals: {
-      all: '{{station}} arrivals',
-      filtered: '{{station}} from {{filter}}',
-    },
   },
 } as const;

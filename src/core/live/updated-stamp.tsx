@@ -8,8 +8,8 @@ import { useClock } from '../hooks/use-clock';
 import { t } from '../l10n';
 import { space, type Color } from '../theme';
 import { useWidthBand } from '../theme/use-width-band';
-import { formatClock, formatUk } from '../time';
 import type { Dated } from './feed';
+import { formatUpdatedTime } from './format-updated-time';
 import type { FeedView } from './use-feed';
 
 export interface Lead {
@@ -35,18 +35,13 @@ function warningOf({ reply, live, failure }: Props['view']): Lead | null {
 /** "Updated hh:mm", which warns when the data is not live and refreshes on a tap. */
 export function UpdatedStamp({ view, lead, style }: Props): ReactNode {
   const fetchedAt = view.reply?.fetchedAt;
-  const isToday = useClock(
-    (now) => formatUk(now, 'D') === formatUk(fetchedAt ?? now, 'D'),
+  const updated = useClock((now) =>
+    fetchedAt ? formatUpdatedTime(fetchedAt, now) : null,
   );
   // A watch has room for the time alone; the icon and the label say the rest.
   const isWatch = useWidthBand() === 'watch';
   const warning = warningOf(view);
   const start = warning ?? lead;
-  const updated =
-    fetchedAt &&
-    t(isToday || view.live ? 'live.updated' : 'live.updatedYesterday', {
-      time: formatClock(fetchedAt),
-    });
   const stamp = [start?.text, updated].filter(Boolean).join(' · ');
 
   // Holds its place, so that nothing moves when the first reply comes.

@@ -1,5 +1,6 @@
-const OPERATOR_INITIALS = new Map([
+const OPERATOR_DISPLAY_NAMES = new Map([
   ['East Midlands Railway', 'EMR'],
+  ['Elizabeth Line', 'Elizabeth line'],
   ['Great Western Railway', 'GWR'],
   ['London North Eastern Railway', 'LNER'],
   ['London Northwestern Railway', 'LNR'],
@@ -11,7 +12,7 @@ const OPERATOR_INITIALS = new Map([
 
 /** The name that an operator goes by on its own trains. */
 export function shortOperator(operator: string): string {
-  return OPERATOR_INITIALS.get(operator) ?? operator;
+  return OPERATOR_DISPLAY_NAMES.get(operator) ?? operator;
 }
 
 /** A reason without the opening that every one of them shares. */

@@ -1,7 +1,7 @@
 import type { Tone } from '@/core/components/sign-text';
 import { t } from '@/core/l10n';
 import { formatClock } from '@/core/time';
-import type { BoardType } from '@contract/board-request';
+import type { Board, BoardType } from '@contract/board-request';
 import type { Service } from '@contract/replies';
 
 import { rowStatus, type RowStatus } from '../domain/row-status';
@@ -16,6 +16,20 @@ const STATUS_TONES: Record<RowStatus['kind'], Tone> = {
   noReport: 'dimAmber',
   gone: 'dimAmber',
 };
+
+/** "Reading", "Reading arrivals" or "Reading to Slough". */
+export function formatBoardTitle(
+  { stationCrs, type, filterCrs }: Board,
+  getStationName: (crs: string) => string,
+): string {
+  const station = getStationName(stationCrs);
+  return filterCrs
+    ? t(`board.${type}.filteredTitle`, {
+        station,
+        filter: getStationName(filterCrs),
+      })
+    : t(`board.${type}.title`, { station });
+}
 
 /** Where a departure is going, or where an arrival has come from. */
 export function placeOf(service: Service, type: BoardType): string {

@@ -3,9 +3,8 @@ import {
   watchEvents,
 } from 'react-native-watch-connectivity';
 
+import { onForeground } from '@/core/on-foreground';
 import type { CompanionLink } from '@/core/services/device-links';
-
-import { onForeground } from './on-foreground';
 
 const RETRY_DELAYS_MS = [1000, 4000, 15_000];
 

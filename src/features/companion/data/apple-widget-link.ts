@@ -1,8 +1,7 @@
 import { ExtensionStorage } from '@bacons/apple-targets';
 
+import { onForeground } from '@/core/on-foreground';
 import type { CompanionLink } from '@/core/services/device-links';
-
-import { onForeground } from './on-foreground';
 
 /** The iOS widget, through the defaults that it shares with the app. */
 export function createAppleWidgetLink(): CompanionLink {

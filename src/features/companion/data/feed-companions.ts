@@ -1,3 +1,4 @@
+import { onForeground } from '@/core/on-foreground';
 import type { CompanionLink, Unsubscribe } from '@/core/services/device-links';
 import type { Services } from '@/core/services/services';
 import { boardOf } from '@/features/board/domain/board';
@@ -12,7 +13,6 @@ import { settingsOf } from '@/features/settings/data/settings-store';
 import { stationListOf } from '@/features/stations/data/station-list';
 
 import type { Snapshot } from '../domain/snapshot';
-import { onForeground } from './on-foreground';
 
 function snapshotOf(services: Services): Snapshot {
   const { autoLoadNearby, lastBoard } = settingsOf(services).getState();

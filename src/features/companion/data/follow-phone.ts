@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { onForeground } from '@/core/on-foreground';
 import type { PhoneLink, Unsubscribe } from '@/core/services/device-links';
 import { perApp } from '@/core/services/per-app';
 import type { Services } from '@/core/services/services';
@@ -18,7 +19,6 @@ import { settingsOf } from '@/features/settings/data/settings-store';
 import { DAY } from '@contract/uk-time';
 
 import { snapshotSchema, type Snapshot } from '../domain/snapshot';
-import { onForeground } from './on-foreground';
 
 const phoneBackendOf = perApp(({ storage, backendUrl }) =>
   createStoredStore(storage, {

@@ -1,11 +1,10 @@
+import { onForeground } from '@/core/on-foreground';
 import type {
   CompanionLink,
   PhoneLink,
   Unsubscribe,
 } from '@/core/services/device-links';
 import { dataLayer } from '@modules/wear-link';
-
-import { onForeground } from './on-foreground';
 
 const SNAPSHOT = '/snapshot';
 const FIRST_USE = '/first-use';

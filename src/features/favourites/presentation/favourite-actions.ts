@@ -6,9 +6,9 @@ import { notify } from '@/core/notify';
 import { perApp } from '@/core/services/per-app';
 import { useServices } from '@/core/services/services-context';
 import { boardOf } from '@/features/board/domain/board';
+import { formatBoardTitle } from '@/features/board/presentation/wording';
 import { gateOf } from '@/features/premium/presentation/gate';
 import { stationListOf } from '@/features/stations/data/station-list';
-import type { Directory } from '@/features/stations/domain/directory';
 import type { Board } from '@contract/board-request';
 import { toIso } from '@contract/uk-time';
 
@@ -32,17 +32,6 @@ interface FavouriteActions {
   setFilter(favourite: Favourite, filterCrs: string | null): void;
 }
 
-function startingName(board: Board, { nameOf }: Directory): string {
-  const station = nameOf(board.stationCrs);
-  if (board.filterCrs) {
-    const filter = nameOf(board.filterCrs);
-    return t(`favourites.${board.type}Name`, { station, filter });
-  }
-  return board.type === 'arrivals'
-    ? t('favourites.allArrivalsName', { station })
-    : station;
-}
-
 const actionsOf = perApp((services): FavouriteActions => {
   const store = favouritesOf(services);
   const change: (...args: Parameters<typeof store.update>) => void = (how) =>
@@ -62,11 +51,11 @@ const actionsOf = perApp((services): FavouriteActions => {
 
   return {
     add(board) {
-      const directory = stationListOf(services).directory.getState();
+      const { nameOf } = stationListOf(services).directory.getState();
       insert({
         ...boardOf(board),
         id: uuid.v4(),
-        name: startingName(board, directory).slice(0, LONGEST_NAME).trim(),
+        name: formatBoardTitle(board, nameOf).slice(0, LONGEST_NAME).trim(),
         order: store.getState().length,
         createdAt: toIso(Date.now()),
       });

@@ -13,6 +13,7 @@ export interface Stop {
   /** Whether the times are the train's arrival rather than its departure. */
   isArrival: boolean;
   platform: string | null;
+  isOrigin: boolean;
   isOwn: boolean;
   isFilter: boolean;
   /** By the timetable; null at the end of the line. */
@@ -43,6 +44,7 @@ export function itinerary(subject: Subject, journey: ServiceReply): Stop[][] {
           callingPoints.findLastIndex((it) => !it.cancelled) === index,
         // The heading and the timeline must never name different platforms.
         platform: isOwn && here ? here.platform : point.platform,
+        isOrigin: point === journey.callingPoints[0],
         isOwn,
         isFilter: point === filter,
         minutesToNext: next

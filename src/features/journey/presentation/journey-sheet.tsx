@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function JourneySheet({ subject, onClose }: Props): ReactNode {
-  const height = useIsShort() ? '100%' : '80%';
+  const height = useIsShort() ? '100%' : '83%';
   return (
     <Sheet label={t('journey.title')} height={height} onClose={onClose}>
       <JourneyDetail

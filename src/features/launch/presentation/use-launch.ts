@@ -1,5 +1,5 @@
 import { router, useGlobalSearchParams, usePathname } from 'expo-router';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useReducer, useRef } from 'react';
 
 import { useServices } from '@/core/services/services-context';
 import { boardFeedsOf } from '@/features/board/presentation/board-feeds';
@@ -9,9 +9,9 @@ import { useDirectory } from '@/features/stations/presentation/use-directory';
 import { SECOND } from '@contract/uk-time';
 
 import { launcherOf } from './launcher';
-import { useWaysBack } from './use-ways-back';
+import { useEntryEvents } from './use-entry-events';
 
-const HEAD_START = SECOND;
+const PREFETCH_DURATION_MS = SECOND;
 
 /** Where the app is, spelt as the resolver would spell it. */
 function useCurrentPath(): string {
@@ -23,39 +23,46 @@ function useCurrentPath(): string {
 }
 
 /**
- * Runs the resolver whenever the app is at its launch route, and opens what it
- * finds. Returns the callback that tells it that the user has done something.
+ * Runs the resolver whenever the app is at the launch route, and navigates to
+ * its result. Returns the handler for user input, which stops a later fix from
+ * replacing the board.
  */
 export function useLaunch(): () => void {
   const services = useServices();
-  const here = useCurrentPath();
-  // Where this run has sent the app. Null once the user has taken over.
-  const opened = useRef<string[] | null>(null);
-  const takeOver = useCallback(() => {
-    // A stray touch while still locating must not strand the user there.
-    if (opened.current?.length) opened.current = null;
-  }, []);
-  const relaunches = useWaysBack(takeOver);
+  const currentPath = useCurrentPath();
+  const [relaunchCount, countRelaunch] = useReducer((count) => count + 1, 0);
+  // The paths that this run has opened, or null once it may no longer navigate.
+  const openedPaths = useRef<string[] | null>(null);
 
   useEffect(() => {
-    if (here !== '/') {
-      if (!opened.current?.includes(here)) opened.current = null;
+    if (currentPath !== '/') {
+      if (!openedPaths.current?.includes(currentPath))
+        openedPaths.current = null;
       return;
     }
-    opened.current = [];
+    openedPaths.current = [];
     void launcherOf(services).locate((outcome) => {
       const isBoard = outcome.kind === 'resolved';
       const path = isBoard ? boardPath(outcome.board) : '/search';
-      if (!opened.current || opened.current.includes(path)) return;
-      opened.current.push(path);
+      if (!openedPaths.current || openedPaths.current.includes(path)) return;
+      openedPaths.current.push(path);
       if (isBoard) {
-        // The request is on its way while the screen is still being built.
-        const feed = boardFeedsOf(services).live(outcome.board);
-        setTimeout(feed.watch(), HEAD_START);
+        // Starts the request before the board screen has mounted.
+        const stopWatching = boardFeedsOf(services).live(outcome.board).watch();
+        setTimeout(stopWatching, PREFETCH_DURATION_MS);
       }
       router.replace(path);
     });
-  }, [here, relaunches, services]);
+  }, [currentPath, relaunchCount, services]);
 
-  return takeOver;
+  const cancelNavigation = useCallback(() => {
+    openedPaths.current = null;
+  }, []);
+  // After the effect above, because a cold-start link arrives on subscription.
+  useEntryEvents(cancelNavigation, countRelaunch);
+
+  return () => {
+    // Input on the locating screen is ignored, or the user would stay on it.
+    if (openedPaths.current?.length) cancelNavigation();
+  };
 }

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 
+import { onForeground } from '@/core/on-foreground';
 import type { Unsubscribe } from '@/core/services/device-links';
 import type { Services } from '@/core/services/services';
 import { useServices } from '@/core/services/services-context';
 import { boardFeedsOf } from '@/features/board/presentation/board-feeds';
 import { feedCompanions } from '@/features/companion/data/feed-companions';
 import { followPhone } from '@/features/companion/data/follow-phone';
-import { onForeground } from '@/features/companion/data/on-foreground';
 import { keepIndexed } from '@/features/links/presentation/keep-indexed';
 import { tillOf } from '@/features/premium/presentation/till';
 import { stationListOf } from '@/features/stations/data/station-list';

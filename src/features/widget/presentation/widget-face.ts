@@ -1,7 +1,9 @@
 import type { Tone } from '@/core/components/sign-text';
 import { t } from '@/core/l10n';
-import { formatClock, formatUk } from '@/core/time';
+import { formatUpdatedTime } from '@/core/live/format-updated-time';
+import { formatClock } from '@/core/time';
 import {
+  formatBoardTitle,
   placeOf,
   platformText,
   sentence,
@@ -39,23 +41,13 @@ export interface WidgetFace {
 
 export const unlitFace: WidgetFace = { title: t('widget.name'), rows: [] };
 
-const LETTERS_FOR_A_LONE_NAME = 18;
-const LETTERS_FOR_A_NAME_AMONG_WORDS = 10;
+const MAX_NAME_LENGTH = { alone: 18, inPhrase: 10 };
 
-/** "Reading", "Reading arrivals", "Reading to Paddington" */
-export function boardTitle(board: Board, { nameOf }: Directory): string {
-  const { stationCrs, type, filterCrs } = board;
-  const room =
-    filterCrs || type === 'arrivals'
-      ? LETTERS_FOR_A_NAME_AMONG_WORDS
-      : LETTERS_FOR_A_LONE_NAME;
-  const station = shortName(nameOf(stationCrs), room);
-  return filterCrs
-    ? t(`widget.${type}.filtered`, {
-        station,
-        filter: shortName(nameOf(filterCrs), room),
-      })
-    : t(`widget.${type}.all`, { station });
+/** The board's title, with its station names shortened to fit the widget. */
+export function formatWidgetTitle(board: Board, { nameOf }: Directory): string {
+  const isPhrase = board.filterCrs !== null || board.type === 'arrivals';
+  const maxLength = isPhrase ? MAX_NAME_LENGTH.inPhrase : MAX_NAME_LENGTH.alone;
+  return formatBoardTitle(board, (crs) => shortName(nameOf(crs), maxLength));
 }
 
 export function faceRow(
@@ -87,13 +79,6 @@ export function faceRow(
   };
 }
 
-function stampAt(fetchedAt: string, now: number): string {
-  const isToday = formatUk(now, 'D') === formatUk(fetchedAt, 'D');
-  return t(isToday ? 'live.updated' : 'live.updatedYesterday', {
-    time: formatClock(fetchedAt),
-  });
-}
-
 export function faceOf(
   glance: Glance,
   directory: Directory,
@@ -105,7 +90,7 @@ export function faceOf(
   }
   const { board } = glance;
   const heading = {
-    title: boardTitle(board, directory),
+    title: formatWidgetTitle(board, directory),
     link: boardLink(board),
   };
   if (glance.kind === 'noData')
@@ -120,7 +105,7 @@ export function faceOf(
     ...heading,
     rows: glance.services.map((service) => faceRow(service, board, directory)),
     message: messages[glance.kind],
-    stamp: stampAt(glance.fetchedAt, now),
+    stamp: formatUpdatedTime(glance.fetchedAt, now),
     isGreyed: glance.isGreyed,
   };
 }

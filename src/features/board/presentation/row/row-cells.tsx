@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Marquee } from '@/core/components/marquee';
 import { SignText } from '@/core/components/sign-text';
+import { space } from '@/core/theme';
 import { useTextScale } from '@/core/theme/appearance';
 import { formatClock } from '@/core/time';
 
 import { shortOperator } from '../../domain/feed-wording';
-import { allNotes, type Row } from '../row-notes';
+import { allNotes, type Note, type Row } from '../row-notes';
 import { placeOf, platformText, statusText, statusTone } from '../wording';
 import { Countdown } from './countdown';
 
@@ -50,13 +51,19 @@ export function StatusCell({ row, size }: Props): ReactNode {
   );
 }
 
+/** Two text elements, so that the operator wraps to the next line as a whole. */
 export function StatusAndOperator({ row }: Props): ReactNode {
   const operator = shortOperator(row.service.operator);
   return (
-    <SignText tone="dimAmber">
-      <StatusCell row={row} />
-      {operator && ` • ${operator}`}
-    </SignText>
+    <View style={styles.wrappingLine}>
+      <SignText tone="dimAmber">
+        <StatusCell row={row} />
+        {operator && ' •'}
+      </SignText>
+      <SignText tone="dimAmber" style={styles.shrinkable}>
+        {operator}
+      </SignText>
+    </View>
   );
 }
 
@@ -69,6 +76,15 @@ export function PlatformCell({ row, size }: Props): ReactNode {
   );
 }
 
+function CallingAtLine({ text }: { text: string }): ReactNode {
+  return (
+    <Marquee>
+      {/* The space reserves the line's height while `text` is loading. */}
+      <SignText tone="dimAmber">{text || ' '}</SignText>
+    </Marquee>
+  );
+}
+
 export function NoteLines({ row }: Props): ReactNode {
   return (
     <>
@@ -77,12 +93,40 @@ export function NoteLines({ row }: Props): ReactNode {
           {text}
         </SignText>
       ))}
-      {row.callingAt !== undefined && (
-        <Marquee>
-          {/* A blank holds the line open until the stops arrive. */}
-          <SignText tone="dimAmber">{row.callingAt || ' '}</SignText>
-        </Marquee>
-      )}
+      {row.callingAt !== undefined && <CallingAtLine text={row.callingAt} />}
     </>
   );
 }
+
+/** The operator, notes and calling points on one line, for a wide row. */
+export function OperatorAndNotes({ row }: Props): ReactNode {
+  const operator: Note = {
+    text: shortOperator(row.service.operator),
+    tone: 'dimAmber',
+  };
+  const parts = [operator, ...allNotes(row)].filter(({ text }) => text !== '');
+  return (
+    <View style={styles.wrappingLine}>
+      {parts.map(({ text, tone }, index) => (
+        <SignText key={text} tone={tone} style={styles.shrinkable}>
+          {index < parts.length - 1 || row.callingAt ? `${text} •` : text}
+        </SignText>
+      ))}
+      {row.callingAt !== undefined && (
+        <View style={styles.callingAt}>
+          <CallingAtLine text={row.callingAt} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrappingLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.tiny,
+  },
+  shrinkable: { flexShrink: 1 },
+  callingAt: { flexBasis: 160, flexGrow: 1, flexShrink: 1 },
+});

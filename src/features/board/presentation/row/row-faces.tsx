@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SignText } from '@/core/components/sign-text';
 import { space } from '@/core/theme';
 import { useTextScale } from '@/core/theme/appearance';
 
-import { shortOperator } from '../../domain/feed-wording';
 import type { Row } from '../row-notes';
 import {
   NoteLines,
+  OperatorAndNotes,
   PlaceCell,
   PlatformCell,
   StatusAndOperator,
@@ -60,10 +59,7 @@ function ConcourseFace({ row }: Props): ReactNode {
       <TimeCell row={row} size={26} width={columns.concourseTime} />
       <View style={styles.place}>
         <PlaceCell row={row} size={26} />
-        <SignText tone="dimAmber">
-          {shortOperator(row.service.operator)}
-        </SignText>
-        <NoteLines row={row} />
+        <OperatorAndNotes row={row} />
       </View>
       <View style={[styles.status, { width: columns.status * scale }]}>
         <StatusCell row={row} size={20} />

@@ -20,7 +20,7 @@ import { EmptySign } from './empty-sign';
 import { Notices } from './notices';
 import { SignFooter } from './sign-footer';
 import { SignHeader } from './sign-header';
-import { useReadingPlace } from './use-reading-place';
+import { useScrollPosition } from './use-scroll-position';
 
 interface Props {
   board: Board;
@@ -38,7 +38,7 @@ export function Sign(props: Props): ReactNode {
   const layout = rowLayoutFor(useSignRoom().room);
   const headerScrolls = useIsShort();
   const rows = useWithCallingAt(board, view);
-  const { list, onScroll, makeRoomAbove } = useReadingPlace(board);
+  const { listRef, onScroll, onPrepend } = useScrollPosition(board);
   const [isPulled, setIsPulled] = useState(false);
 
   function pull(): void {
@@ -63,7 +63,7 @@ export function Sign(props: Props): ReactNode {
       {!headerScrolls && header}
       <LiveContext value={view.live}>
         <FlatList
-          ref={list}
+          ref={listRef}
           testID="sign"
           data={rows}
           keyExtractor={(row) => rowKey(row.service)}
@@ -89,7 +89,7 @@ export function Sign(props: Props): ReactNode {
                 <EarlierRows
                   earlier={earlier}
                   renderRow={renderRow}
-                  onAppear={makeRoomAbove}
+                  onAppear={onPrepend}
                 />
               )}
               <Notices notices={view.reply?.notices ?? []} />

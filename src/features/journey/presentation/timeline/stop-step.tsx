@@ -40,6 +40,11 @@ function iconOf({ stop, train, isBus }: Props): RoundIconProps {
   };
 }
 
+function getCurrentStopLabel({ stop, train }: Props): string {
+  if (train === 'at') return t('journey.hereNow');
+  return t(stop.isOrigin ? 'journey.startsHere' : 'journey.nextStop');
+}
+
 function StopStepView(props: Props): ReactNode {
   const { stop, train, isBus, onLayout } = props;
   const { point, minutesToNext } = stop;
@@ -48,8 +53,7 @@ function StopStepView(props: Props): ReactNode {
   const isPassed = point.state === 'passed' && !point.cancelled;
   const color = live && !isPassed && !point.cancelled ? 'text' : 'hint';
   const roles = [
-    point.state === 'current' &&
-      t(train === 'at' ? 'journey.hereNow' : 'journey.nextStop'),
+    point.state === 'current' && getCurrentStopLabel(props),
     stop.isFilter && t('journey.yourStop'),
   ];
   const platform =

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import type { Unsubscribe } from '@/core/services/device-links';
+import type { Unsubscribe } from './services/device-links';
 
 /** Hears each return to the foreground. */
 export function onForeground(listener: () => void): Unsubscribe {
