@@ -12,9 +12,9 @@ const config: ExpoConfig = {
   // Native projects are generated from the root config, not from this one.
   plugins: [],
   android: { ...exp.android, adaptiveIcon: undefined },
-  // Asset paths are relative to dev/.
-  icon: `../${exp.icon}`,
-  web: { ...exp.web, favicon: `../${exp.web?.favicon}` },
+  // The root config's relative paths do not resolve from dev/.
+  icon: `${projectRoot}/${exp.icon}`,
+  web: { ...exp.web, favicon: `${projectRoot}/${exp.web?.favicon}` },
 };
 
 export default config;

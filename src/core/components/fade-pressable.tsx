@@ -1,16 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import {
+  Animated,
   Pressable,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { durations } from '../theme';
-import { useReduceMotion } from '../theme/appearance';
+import { HAS_NATIVE_DRIVER, useReduceMotion } from '../theme/appearance';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+const DIMMED_OPACITY = 0.6;
 
 interface Props extends Omit<
   PressableProps,
@@ -19,21 +21,26 @@ interface Props extends Omit<
   style?: StyleProp<ViewStyle>;
 }
 
-/** A button that dims while it is held. */
+/** A button that is dimmed while pressed or disabled. */
 export function FadePressable({ style, ...props }: Props): ReactNode {
-  const [pressed, setPressed] = useState(false);
-  const fade = {
-    opacity: pressed || props.disabled ? 0.6 : 1,
-    transitionProperty: 'opacity',
-    transitionDuration: useReduceMotion() ? 0 : durations.press,
-  } as const;
+  const [opacity] = useState(() => new Animated.Value(1));
+  const duration = useReduceMotion() ? 0 : durations.press;
+
+  function animateOpacity(toValue: number): void {
+    Animated.timing(opacity, {
+      toValue,
+      duration,
+      useNativeDriver: HAS_NATIVE_DRIVER,
+    }).start();
+  }
+
   return (
     <AnimatedPressable
       role="button"
       {...props}
-      onPressIn={() => setPressed(true)}
-      onPressOut={() => setPressed(false)}
-      style={[style, fade]}
+      onPressIn={() => animateOpacity(DIMMED_OPACITY)}
+      onPressOut={() => animateOpacity(1)}
+      style={[style, { opacity: props.disabled ? DIMMED_OPACITY : opacity }]}
     />
   );
 }

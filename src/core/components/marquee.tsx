@@ -1,38 +1,41 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { Animated, StyleSheet, View } from 'react-native';
 
+import { useLoopProgress } from '../hooks/use-loop-progress';
 import { useReduceMotion } from '../theme/appearance';
 
 const MILLISECONDS_PER_POINT = 25;
-const PAUSES = 4000;
+const BASE_DURATION_MS = 4000;
 
-/** One line that scrolls when it is too long, or wraps under Reduce Motion. */
+/** One line that scrolls when it overflows, or wraps under Reduce Motion. */
 export function Marquee({ children }: PropsWithChildren): ReactNode {
-  const [room, setRoom] = useState(0);
-  const [length, setLength] = useState(0);
-  if (useReduceMotion()) return children;
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const reduceMotion = useReduceMotion();
+  const overflowWidth = Math.max(0, contentWidth - viewportWidth);
+  const progress = useLoopProgress(
+    BASE_DURATION_MS + overflowWidth * MILLISECONDS_PER_POINT,
+    overflowWidth > 0 && !reduceMotion,
+  );
+  if (reduceMotion) return children;
 
-  const overflow = room && length - room;
-  const start = { transform: [{ translateX: 0 }] };
-  const end = { transform: [{ translateX: -overflow }] };
-  const scroll = {
-    animationName: { '0%': start, '15%': start, '85%': end, '100%': end },
-    animationDuration: PAUSES + overflow * MILLISECONDS_PER_POINT,
-    animationTimingFunction: 'linear',
-    animationIterationCount: 'infinite',
-  } as const;
+  // Pauses at each end for 15% of the loop.
+  const translateX = progress.interpolate({
+    inputRange: [0.15, 0.85],
+    outputRange: [0, -overflowWidth],
+    extrapolate: 'clamp',
+  });
 
   return (
     <View
       testID="marquee"
-      style={styles.window}
-      onLayout={(event) => setRoom(event.nativeEvent.layout.width)}
+      style={styles.viewport}
+      onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
     >
       <View style={styles.track}>
         <Animated.View
-          style={overflow > 0 && scroll}
-          onLayout={(event) => setLength(event.nativeEvent.layout.width)}
+          style={{ transform: [{ translateX }] }}
+          onLayout={(event) => setContentWidth(event.nativeEvent.layout.width)}
         >
           {children}
         </Animated.View>
@@ -42,7 +45,7 @@ export function Marquee({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  window: { overflow: 'hidden' },
+  viewport: { overflow: 'hidden' },
   // Wide enough that no calling list wraps.
   track: { width: 50_000, flexDirection: 'row' },
 });

@@ -1,28 +1,28 @@
 import type { ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { Animated, type ViewProps } from 'react-native';
 
+import { useLoopProgress } from '../hooks/use-loop-progress';
 import { useReduceMotion } from '../theme/appearance';
 
-const PULSE = {
-  animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
-  animationDuration: 800,
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
-} as const;
+const PULSE_DURATION_MS = 1600;
 
 interface Props extends ViewProps {
   label: string;
 }
 
-/** Makes placeholders glimmer while their content is on its way. */
+/** Pulses the opacity of placeholder `children` while content is loading. */
 export function Shimmer({ label, style, children }: Props): ReactNode {
+  const progress = useLoopProgress(PULSE_DURATION_MS, !useReduceMotion());
+  const opacity = progress.interpolate({
+    inputRange: [0, 0.5, 1],
+    outputRange: [1, 0.45, 1],
+  });
   return (
     <Animated.View
       accessible
       role="progressbar"
       aria-label={label}
-      style={[style, !useReduceMotion() && PULSE]}
+      style={[style, { opacity }]}
     >
       {children}
     </Animated.View>

@@ -6,11 +6,14 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { useFontScale } from './use-font-scale';
 
 const LARGEST_TEXT_SCALE = 2;
+
+/** Animations run on the UI thread, except on the web, which has none. */
+export const HAS_NATIVE_DRIVER = Platform.OS !== 'web';
 
 const TextScaleContext = createContext(1);
 const ReduceMotionContext = createContext(false);

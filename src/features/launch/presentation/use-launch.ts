@@ -47,11 +47,13 @@ export function useLaunch(): () => void {
       if (!openedPaths.current || openedPaths.current.includes(path)) return;
       openedPaths.current.push(path);
       if (isBoard) {
-        // Starts the request before the board screen has mounted.
         const stopWatching = boardFeedsOf(services).live(outcome.board).watch();
         setTimeout(stopWatching, PREFETCH_DURATION_MS);
       }
-      router.replace(path);
+      // In a later task, so that the request is sent before the board renders.
+      setTimeout(() => {
+        if (openedPaths.current?.at(-1) === path) router.replace(path);
+      });
     });
   }, [currentPath, relaunchCount, services]);
 
