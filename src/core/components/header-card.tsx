@@ -7,7 +7,7 @@ import { Text } from './text';
 
 interface Props {
   title: string;
-  size?: 28 | 22;
+  size?: 28 | 22 | 17;
   leading?: ReactNode;
   trailing?: ReactNode;
   children?: ReactNode;

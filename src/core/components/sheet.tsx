@@ -15,6 +15,8 @@ interface Props {
   label: string;
   /** One height only: below its tallest, the sheet will not let content scroll. */
   height: `${number}%`;
+  /** Called when the opening animation has finished. */
+  onOpen?: () => void;
   onClose: () => void;
   children: ReactNode;
 }
@@ -30,7 +32,8 @@ function Grabber(): ReactNode {
 }
 
 /** A frosted sheet that slides in when mounted and closes when dragged down. */
-export function Sheet({ label, height, onClose, children }: Props): ReactNode {
+export function Sheet(props: Props): ReactNode {
+  const { label, height, onOpen, onClose, children } = props;
   const { top, left, right } = useSafeAreaInsets();
   const content = useRef<View>(null);
   const snapPoints = useMemo(() => [height], [height]);
@@ -49,6 +52,7 @@ export function Sheet({ label, height, onClose, children }: Props): ReactNode {
       animationConfigs={MOTION}
       backgroundComponent={Glass}
       handleComponent={Grabber}
+      onChange={(index) => index === 0 && onOpen?.()}
       onClose={onClose}
     >
       <View

@@ -248,7 +248,7 @@ export const en = {
     copied: 'Link copied',
     notCopied: 'The link could not be copied',
     linkHelp:
-      'A link opens a board from a shortcut or another app: app://board/RDG. Add ?filter=SLO for trains that call there, and &type=arrivals for arrivals.',
+      'A link opens a board from a shortcut or another app. The filter and type are optional:\napp://board/RDG?filter=SLO&type=arrivals',
     tips: 'Leave a tip',
     tipSmall: 'Small tip',
     tipLarge: 'Large tip',

@@ -13,6 +13,7 @@ import {
   type ShownAddress,
 } from '@/features/links/presentation/board-route';
 import { useHandoff } from '@/features/links/presentation/use-handoff';
+import { useIsWatchLocked } from '@/features/shell/presentation/startup-gate';
 import type { Service } from '@contract/replies';
 
 import { changeBoard } from './board-navigation';
@@ -30,6 +31,7 @@ export interface BoardScreenProps extends BoardAddress {
 export function BoardLayout(): ReactNode {
   const [address, setAddress] = useState<BoardAddress | null>(null);
   const latest = useRef<ShownAddress>(null);
+  const isWatchLocked = useIsWatchLocked();
   useHandoff(address);
 
   const show = useCallback((next: ShownAddress) => {
@@ -61,7 +63,7 @@ export function BoardLayout(): ReactNode {
   return (
     <ShowAddressContext value={show}>
       <Slot />
-      {address && (
+      {address && !isWatchLocked && (
         <Screen
           board={address.board}
           train={address.train}

@@ -12,14 +12,14 @@ import { PlatformAnnouncement } from './platform-announcement';
 import { Sign } from './sign/sign';
 import { useBoard } from './use-board';
 import { useEarlierTrains } from './use-earlier-trains';
-import { useSignRoom } from './use-sign-room';
+import { useSignLayout } from './use-sign-layout';
 
 /** The sign, with the train's detail over it or, on a wide window, beside it. */
 export function BoardScreen(props: BoardScreenProps): ReactNode {
   const { board, train, onChoose, onClose } = props;
   const view = useBoard(board);
   const earlier = useEarlierTrains(board, view);
-  const { panelWidth } = useSignRoom();
+  const { panelWidth } = useSignLayout();
 
   const first = panelWidth > 0 && firstTrain(view.reply?.services ?? []);
   const shown = train ?? (first || null);

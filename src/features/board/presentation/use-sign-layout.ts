@@ -2,26 +2,36 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTextScale } from '@/core/theme/appearance';
-import { useWidthBand } from '@/core/theme/use-width-band';
+import { PHONE_FROM, useWidthBand } from '@/core/theme/use-width-band';
 
-const NARROW_UNDER = 360;
+import {
+  COMPACT_MIN_WIDTH,
+  getRowLayout,
+  type RowLayout,
+} from './row/row-layout';
 
-interface SignRoom {
+interface SignLayout {
   /** The width of the detail panel; 0 where the detail is a sheet. */
   panelWidth: number;
-  /** What is left for the sign, measured in text of the usual size. */
-  room: number;
+  rowLayout: RowLayout;
   isNarrow: boolean;
 }
 
-/** Shares the window between the sign and the detail panel. */
-export function useSignRoom(): SignRoom {
+/** Divides the window's width between the sign and the detail panel. */
+export function useSignLayout(): SignLayout {
   const { left, right } = useSafeAreaInsets();
   const width = useWindowDimensions().width - left - right;
-  const panelWidth =
-    useWidthBand() === 'tablet'
-      ? Math.min(Math.max(width * 0.35, 340), 400)
-      : 0;
-  const room = (width - panelWidth) / useTextScale();
-  return { panelWidth, room, isNarrow: room < NARROW_UNDER };
+  const textScale = useTextScale();
+  const preferredPanelWidth = Math.min(Math.max(width * 0.35, 340), 400);
+  // With large text, the sign may need the whole width of a tablet.
+  const hasPanel =
+    useWidthBand() === 'tablet' &&
+    (width - preferredPanelWidth) / textScale >= PHONE_FROM;
+  const panelWidth = hasPanel ? preferredPanelWidth : 0;
+  const signWidth = (width - panelWidth) / textScale;
+  return {
+    panelWidth,
+    rowLayout: getRowLayout(signWidth),
+    isNarrow: signWidth < COMPACT_MIN_WIDTH,
+  };
 }

@@ -37,9 +37,16 @@ interface Props {
 export function WatchRow({ row, onPress }: Props): ReactNode {
   const { service, type } = row;
   const { width } = useWindowDimensions();
-  const room = (width * (1 - 2 * SIDE_INSET)) / useTextScale();
-  const letters = Math.floor((room - PLATFORM_AND_PADDING) / LETTER_WIDTH);
-  const isTall = room >= TALL_PLATFORM_FROM;
+  const rowWidth = (width * (1 - 2 * SIDE_INSET)) / useTextScale();
+  const maxNameLength = Math.floor(
+    (rowWidth - PLATFORM_AND_PADDING) / LETTER_WIDTH,
+  );
+  const isTall = rowWidth >= TALL_PLATFORM_FROM;
+  const name = shortName(placeOf(service, type), maxNameLength);
+  // Such a word is truncated, because wrapping would split it.
+  const hasOverlongWord = name
+    .split(/[ -]/)
+    .some((word) => word.length > maxNameLength);
   const notes = urgentNotes(row);
   const tone = statusTone(service);
   const spoken = sentence(
@@ -68,7 +75,9 @@ export function WatchRow({ row, onPress }: Props): ReactNode {
     >
       <View style={styles.line}>
         <View style={styles.words}>
-          <SignText>{shortName(placeOf(service, type), letters)}</SignText>
+          <SignText numberOfLines={hasOverlongWord ? 1 : undefined}>
+            {name}
+          </SignText>
           {isTall && timing}
         </View>
         <PlatformCell row={row} size={isTall ? 26 : 20} />

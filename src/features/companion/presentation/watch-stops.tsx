@@ -30,7 +30,7 @@ function WatchStop({ stop }: { stop: Stop }): ReactNode {
     <View accessible role="listitem" aria-label={spokenStop(stop)}>
       <View style={styles.stop}>
         <View style={[styles.dot, { backgroundColor: dot }]} />
-        <Text size={13} color={color} style={styles.name}>
+        <Text size={13} color={color} numberOfLines={1} style={styles.name}>
           {shortName(point.name, LONGEST_NAME)}
         </Text>
         <Text

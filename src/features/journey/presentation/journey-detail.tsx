@@ -28,13 +28,15 @@ export type Scroller = ComponentType<
 interface Props {
   subject: Subject;
   Scroller: Scroller;
+  /** Shows the placeholder even if the journey has loaded. */
+  isTimelineDeferred?: boolean;
   onBack?: () => void;
   onGone?: () => void;
 }
 
 const HEADING_SCROLLS_FROM_SCALE = 1.3;
 
-function Awaited({ view }: { view: JourneyView }): ReactNode {
+function TimelinePlaceholder({ view }: { view: JourneyView }): ReactNode {
   if (view.failure) {
     const retry = { label: t('common.tryAgain'), onPress: view.refresh };
     return (
@@ -55,7 +57,7 @@ function Awaited({ view }: { view: JourneyView }): ReactNode {
 }
 
 export function JourneyDetail(props: Props): ReactNode {
-  const { subject, Scroller, onBack, onGone } = props;
+  const { subject, Scroller, isTimelineDeferred, onBack, onGone } = props;
   const view = useJourney(subject, onGone);
   const { scroller, lead, onTrainLayout } = useScrollToTrain();
   const headingScrolls = useTextScale() >= HEADING_SCROLLS_FROM_SCALE;
@@ -78,14 +80,14 @@ export function JourneyDetail(props: Props): ReactNode {
       >
         <View ref={lead}>{headingScrolls && heading}</View>
         <View style={styles.inset}>
-          {view.reply ? (
+          {view.reply && !isTimelineDeferred ? (
             <Timeline
               subject={subject}
               journey={view.reply}
               onTrainLayout={onTrainLayout}
             />
           ) : (
-            <Awaited view={view} />
+            <TimelinePlaceholder view={view} />
           )}
         </View>
       </Scroller>

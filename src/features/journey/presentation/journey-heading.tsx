@@ -73,12 +73,17 @@ interface Props {
   onBack?: () => void;
 }
 
+const MAX_LARGE_TITLE_LENGTH = 34;
+
 export function JourneyHeading({ board, view, onBack }: Props): ReactNode {
   const summary = view.here && { board, train: view.here, live: view.live };
+  const title = view.here
+    ? trainName(view.here, board.type)
+    : t('journey.title');
   return (
     <HeaderCard
-      size={22}
-      title={view.here ? trainName(view.here, board.type) : t('journey.title')}
+      size={title.length > MAX_LARGE_TITLE_LENGTH ? 17 : 22}
+      title={title}
       leading={
         onBack && (
           <RoundButton

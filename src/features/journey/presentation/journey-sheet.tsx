@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Sheet } from '@/core/components/sheet';
 import { t } from '@/core/l10n';
@@ -15,12 +15,21 @@ interface Props {
 
 export function JourneySheet({ subject, onClose }: Props): ReactNode {
   const height = useIsShort() ? '100%' : '83%';
+  // The sheet locks scrolling until it is open, which would undo the
+  // timeline's initial scroll to the train.
+  const [isOpen, setIsOpen] = useState(false);
   return (
-    <Sheet label={t('journey.title')} height={height} onClose={onClose}>
+    <Sheet
+      label={t('journey.title')}
+      height={height}
+      onOpen={() => setIsOpen(true)}
+      onClose={onClose}
+    >
       <JourneyDetail
         key={subject.train.serviceId}
         subject={subject}
         Scroller={BottomSheetScrollView as Scroller}
+        isTimelineDeferred={!isOpen}
         onBack={onClose}
         onGone={onClose}
       />

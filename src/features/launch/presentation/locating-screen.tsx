@@ -9,13 +9,13 @@ import { useWidthBand } from '@/core/theme/use-width-band';
 import { ROW_MARGIN } from '@/features/board/presentation/row/row-layout';
 import { UnlitRows } from '@/features/board/presentation/row/unlit-rows';
 import { TopBar } from '@/features/board/presentation/sign/top-bar';
-import { useSignRoom } from '@/features/board/presentation/use-sign-room';
+import { useSignLayout } from '@/features/board/presentation/use-sign-layout';
 import { WatchLocatingScreen } from '@/features/companion/presentation/watch-boards-screen';
 
 import { LastBoardRow } from './last-board-row';
 
 export function LocatingScreen(): ReactNode {
-  const { isNarrow } = useSignRoom();
+  const { isNarrow } = useSignLayout();
   if (useWidthBand() === 'watch') return <WatchLocatingScreen />;
   return (
     <SafeAreaView style={styles.screen}>

@@ -16,6 +16,7 @@ import {
 } from 'react';
 
 import { useAccess, useGate } from '@/features/premium/presentation/gate';
+import { StartupGate } from '@/features/shell/presentation/startup-gate';
 import { useDirectory } from '@/features/stations/presentation/use-directory';
 
 import {
@@ -72,8 +73,7 @@ function GatedAddress({ address }: { address: BoardAddress }): null {
   return null;
 }
 
-/** The one way on to a board, for links and the app's own screens alike. */
-export function BoardRoute(): ReactNode {
+function ParsedAddress(): ReactNode {
   // The search-parameter hooks decode a second time, which would alter an id.
   const { params } = useRoute();
   const directory = useDirectory();
@@ -83,5 +83,14 @@ export function BoardRoute(): ReactNode {
   ).match(
     (address) => <GatedAddress address={address} />,
     (q) => <Redirect href={{ pathname: '/search', params: { q } }} />,
+  );
+}
+
+/** The route of every board, whether a link or another screen opens it. */
+export function BoardRoute(): ReactNode {
+  return (
+    <StartupGate>
+      <ParsedAddress />
+    </StartupGate>
   );
 }

@@ -8,11 +8,10 @@ import { useServices } from '@/core/services/services-context';
 import { colors, durations } from '@/core/theme';
 import { AppearanceProvider, useReduceMotion } from '@/core/theme/appearance';
 import { useAppFonts } from '@/core/theme/use-app-fonts';
-import { WatchLockedScreen } from '@/features/companion/presentation/watch-boards-screen';
 import { storageRead } from '@/features/launch/data/storage-read';
 import { LaunchArea } from '@/features/launch/presentation/launch-area';
-import { useAccess } from '@/features/premium/presentation/gate';
 
+import { AppReadyContext, StartupGate } from './startup-gate';
 import { useUpkeep } from './use-upkeep';
 
 const THEME = {
@@ -24,7 +23,6 @@ function Screens(): ReactNode {
   const services = useServices();
   const [isStorageRead, setIsStorageRead] = useState(false);
   const isReady = useAppFonts() && isStorageRead;
-  const isLocked = useAccess() === 'lapsed' && services.device.kind === 'watch';
   const reduceMotion = useReduceMotion();
   useUpkeep(isStorageRead);
 
@@ -37,30 +35,37 @@ function Screens(): ReactNode {
 
   const inPlace = { animation: reduceMotion ? 'none' : 'fade' } as const;
   return (
-    <Stack
-      // Only the screens wait, so that locating and fetching go on meanwhile.
-      screenLayout={({ children }) => (
-        <>{isReady && (isLocked ? <WatchLockedScreen /> : children)}</>
-      )}
-      screenOptions={{
-        headerShown: false,
-        animation: reduceMotion ? 'none' : 'simple_push',
-        animationDuration: durations.page,
-      }}
-    >
-      <Stack.Screen name="index" options={{ animation: 'none' }} />
-      <Stack.Screen name="board" options={{ animation: 'none' }} />
-      <Stack.Screen name="search" options={inPlace} />
-      <Stack.Screen name="calling-at" options={inPlace} />
-      <Stack.Screen
-        name="paywall"
-        options={{
-          presentation: 'containedTransparentModal',
-          animation: 'none',
-          contentStyle: { backgroundColor: 'transparent' },
+    <AppReadyContext value={isReady}>
+      <Stack
+        // A nested navigator that mounts late loses its first history entry, so
+        // the board applies the gate inside its own navigator.
+        screenLayout={({ route, children }) =>
+          route.name === 'board' ? (
+            children
+          ) : (
+            <StartupGate>{children}</StartupGate>
+          )
+        }
+        screenOptions={{
+          headerShown: false,
+          animation: reduceMotion ? 'none' : 'simple_push',
+          animationDuration: durations.page,
         }}
-      />
-    </Stack>
+      >
+        <Stack.Screen name="index" options={{ animation: 'none' }} />
+        <Stack.Screen name="board" options={{ animation: 'none' }} />
+        <Stack.Screen name="search" options={inPlace} />
+        <Stack.Screen name="calling-at" options={inPlace} />
+        <Stack.Screen
+          name="paywall"
+          options={{
+            presentation: 'containedTransparentModal',
+            animation: 'none',
+            contentStyle: { backgroundColor: 'transparent' },
+          }}
+        />
+      </Stack>
+    </AppReadyContext>
   );
 }
 

@@ -5,6 +5,7 @@ import { space } from '@/core/theme';
 import { useTextScale } from '@/core/theme/appearance';
 
 import type { Row } from '../row-notes';
+import { placeOf } from '../wording';
 import {
   NoteLines,
   OperatorAndNotes,
@@ -34,14 +35,17 @@ function StackedFace({ row }: Props): ReactNode {
   );
 }
 
-function CompactFace({ row }: Props): ReactNode {
+function CompactFace({
+  row,
+  nameSize = 20,
+}: Props & { nameSize?: number }): ReactNode {
   return (
     <>
       <TimeCell row={row} size={20} width={columns.time} />
       <View style={styles.grow}>
         <View style={styles.line}>
           <View style={styles.place}>
-            <PlaceCell row={row} size={20} />
+            <PlaceCell row={row} size={nameSize} />
             <StatusAndOperator row={row} />
           </View>
           <PlatformCell row={row} size={30} />
@@ -50,6 +54,14 @@ function CompactFace({ row }: Props): ReactNode {
       </View>
     </>
   );
+}
+
+// At the default size, a word this long would be split across lines.
+const LONG_WORD = /\w{13}/;
+
+function NarrowFace({ row }: Props): ReactNode {
+  const hasLongWord = LONG_WORD.test(placeOf(row.service, row.type));
+  return <CompactFace row={row} nameSize={hasLongWord ? 17 : undefined} />;
 }
 
 function ConcourseFace({ row }: Props): ReactNode {
@@ -73,6 +85,7 @@ function ConcourseFace({ row }: Props): ReactNode {
 
 export const rowFaces: Record<RowLayout, (props: Props) => ReactNode> = {
   stacked: StackedFace,
+  narrow: NarrowFace,
   compact: CompactFace,
   concourse: ConcourseFace,
 };

@@ -1,14 +1,16 @@
 import { PHONE_FROM } from '@/core/theme/use-width-band';
 
-const CONCOURSE_FROM = 600;
+export const COMPACT_MIN_WIDTH = 360;
+const CONCOURSE_MIN_WIDTH = 600;
 
 /** `stacked` gives the name a line of its own, for large text. */
-export type RowLayout = 'stacked' | 'compact' | 'concourse';
+export type RowLayout = 'stacked' | 'narrow' | 'compact' | 'concourse';
 
-/** `room` is the sign's width, measured in text of the usual size. */
-export function rowLayoutFor(room: number): RowLayout {
-  if (room < PHONE_FROM) return 'stacked';
-  return room < CONCOURSE_FROM ? 'compact' : 'concourse';
+/** `signWidth` is the sign's width divided by the text scale. */
+export function getRowLayout(signWidth: number): RowLayout {
+  if (signWidth < PHONE_FROM) return 'stacked';
+  if (signWidth < COMPACT_MIN_WIDTH) return 'narrow';
+  return signWidth < CONCOURSE_MIN_WIDTH ? 'compact' : 'concourse';
 }
 
 /** Fixed, because the sign font's figures differ in width. */

@@ -5,10 +5,9 @@ import { space } from '@/core/theme';
 import type { Board } from '@contract/board-request';
 
 import { changeBoard } from '../board-navigation';
-import { rowLayoutFor } from '../row/row-layout';
 import type { BoardView } from '../use-board';
 import type { EarlierTrains } from '../use-earlier-trains';
-import { useSignRoom } from '../use-sign-room';
+import { useSignLayout } from '../use-sign-layout';
 import { ColumnHeadings } from './column-headings';
 import { EarlierButton } from './earlier-button';
 import { FilterChip } from './filter-chip';
@@ -23,11 +22,11 @@ interface Props {
 }
 
 export function SignHeader({ board, view, earlier }: Props): ReactNode {
-  const { room, isNarrow } = useSignRoom();
+  const { rowLayout, isNarrow } = useSignLayout();
   return (
     <View>
       <TopBar isNarrow={isNarrow} />
-      <StationHeading board={board} view={view} isNarrow={isNarrow} />
+      <StationHeading board={board} view={view} />
       <View style={styles.controls}>
         <TypeToggle
           type={board.type}
@@ -36,7 +35,7 @@ export function SignHeader({ board, view, earlier }: Props): ReactNode {
         <FilterChip board={board} isNarrow={isNarrow} />
       </View>
       <EarlierButton earlier={earlier} />
-      <ColumnHeadings type={board.type} layout={rowLayoutFor(room)} />
+      <ColumnHeadings type={board.type} layout={rowLayout} />
     </View>
   );
 }

@@ -9,11 +9,11 @@ import type { Service } from '@contract/replies';
 
 import { rowKey } from '../../domain/board';
 import type { Row } from '../row-notes';
-import { ROW_MARGIN, rowLayoutFor } from '../row/row-layout';
+import { ROW_MARGIN } from '../row/row-layout';
 import { SignRow } from '../row/sign-row';
 import type { BoardView } from '../use-board';
 import type { EarlierTrains } from '../use-earlier-trains';
-import { useSignRoom } from '../use-sign-room';
+import { useSignLayout } from '../use-sign-layout';
 import { useWithCallingAt } from '../use-with-calling-at';
 import { EarlierRows } from './earlier-rows';
 import { EmptySign } from './empty-sign';
@@ -35,7 +35,7 @@ const HOLD_STILL = { minIndexForVisible: 0, autoscrollToTopThreshold: 0 };
 
 export function Sign(props: Props): ReactNode {
   const { board, view, earlier, selected, onChoose } = props;
-  const layout = rowLayoutFor(useSignRoom().room);
+  const layout = useSignLayout().rowLayout;
   const headerScrolls = useIsShort();
   const rows = useWithCallingAt(board, view);
   const { listRef, onScroll, onPrepend } = useScrollPosition(board);

@@ -11,21 +11,29 @@ import { useDirectory } from '@/features/stations/presentation/use-directory';
 import type { Board } from '@contract/board-request';
 
 import type { BoardView } from '../use-board';
+import { useSignLayout } from '../use-sign-layout';
 
 interface Props {
   board: Board;
   view: BoardView;
-  isNarrow: boolean;
 }
 
-export function StationHeading({ board, view, isNarrow }: Props): ReactNode {
+// A longer name would wrap at the default size, and push the rows down.
+const MAX_SINGLE_LINE_LENGTH = 21;
+
+export function StationHeading({ board, view }: Props): ReactNode {
+  const { rowLayout, isNarrow } = useSignLayout();
   const reason = useBoardReason(board, isNarrow);
   const isCramped = useIsCramped();
+  const name = useDirectory().nameOf(board.stationCrs);
+  const fitsOneLine =
+    rowLayout === 'concourse' || name.length <= MAX_SINGLE_LINE_LENGTH;
+  const nameSize = fitsOneLine ? 28 : 22;
   return (
     <View style={styles.heading}>
       <View style={styles.words}>
-        <Text role="heading" strong size={isCramped ? 17 : 28}>
-          {useDirectory().nameOf(board.stationCrs)}
+        <Text role="heading" strong size={isCramped ? 17 : nameSize}>
+          {name}
         </Text>
         <UpdatedStamp
           view={view}

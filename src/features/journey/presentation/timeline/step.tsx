@@ -44,7 +44,7 @@ export function Step(props: Props): ReactNode {
           </View>
         )}
       </View>
-      <View style={styles.words}>{children}</View>
+      <View style={styles.content}>{children}</View>
     </View>
   );
 }
@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-evenly',
   },
   dot: { height: 4, borderRadius: 2, backgroundColor: colors.outline },
-  words: { flex: 1 },
+  content: { flex: 1, paddingBottom: space.small },
 });

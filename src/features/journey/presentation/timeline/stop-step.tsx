@@ -71,7 +71,7 @@ function StopStepView(props: Props): ReactNode {
     >
       <View style={!isStacked && styles.line}>
         <View style={!isStacked && styles.place}>
-          <Text strong color={color}>
+          <Text strong size={isStacked ? 15 : 17} color={color}>
             {point.name}
           </Text>
           <Text size={13} color="hint">
@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.small },
   place: { flex: 1 },
   times: { alignItems: 'flex-end' },
-  leg: { paddingVertical: space.small },
+  leg: { paddingTop: space.small },
 });
