@@ -17,9 +17,10 @@ async function requestAccess(): Promise<Result<void, LocationFailure>> {
   if (!(await Location.hasServicesEnabledAsync())) {
     return err({ kind: 'locationOff' });
   }
-  const { status } = await Location.getForegroundPermissionsAsync();
-  const isAllowed =
-    status === 'undetermined' ? await askPermission() : status === 'granted';
+  // Android reports an expired "Only this time" as denied, with `canAskAgain`.
+  const { granted, canAskAgain } =
+    await Location.getForegroundPermissionsAsync();
+  const isAllowed = granted || (canAskAgain && (await askPermission()));
   return isAllowed ? ok() : err({ kind: 'locationDenied' });
 }
 
