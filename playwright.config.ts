@@ -3,7 +3,10 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumOptions } from './test/support/chromium';
 
 export default defineConfig({
-  testDir: 'test/browser',
+  projects: [
+    { name: 'browser', testDir: 'test/browser' },
+    { name: 'endurance', testDir: 'test/endurance', timeout: 900_000 },
+  ],
   globalSetup: './test/browser/support/global-setup.ts',
   fullyParallel: true,
   forbidOnly: true,

@@ -118,3 +118,19 @@ test('the dev switches change the simulated position', async ({
 
   await expect(app.getHeading('London Paddington')).toBeVisible();
 });
+
+test('the crash screen returns to the nearest board', async ({ app, page }) => {
+  await app.openBoard('/board/SLO');
+  // The Handoff stand-in writes to local storage from inside an effect.
+  await page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = () => {
+      Storage.prototype.setItem = setItem;
+      throw new Error('Injected failure');
+    };
+  });
+  await app.getTab('Arrivals').click();
+  await app.getButton('Back to the board').click();
+
+  await expect(app.getHeading('Reading')).toBeVisible();
+});

@@ -7,33 +7,38 @@ import { join } from 'node:path';
 import { stopBackends } from '../support/darwin-backend';
 import { boardChecks } from './board-checks';
 import { otherChecks } from './other-checks';
+import { signChecks } from './sign-checks';
 
-async function run(folder: string) {
-  const capture = (name: string) =>
-    JSON.parse(readFileSync(join(folder, `${name}.json`), 'utf8'));
+async function runChecks(directory: string) {
+  const readCapture = (name: string) =>
+    JSON.parse(readFileSync(join(directory, `${name}.json`), 'utf8'));
 
-  const checks = Object.entries({ ...boardChecks, ...otherChecks });
-  let failed = 0;
+  const checks = Object.entries({
+    ...boardChecks,
+    ...otherChecks,
+    ...signChecks,
+  });
+  let failureCount = 0;
   for (const [name, check] of checks) {
     try {
-      await check(capture);
+      await check(readCapture);
       console.log(`ok    ${name}`);
     } catch (error) {
-      failed++;
+      failureCount++;
       console.log(`FAIL  ${name}\n${error}`);
     }
     await stopBackends();
   }
-  console.log(`${checks.length - failed} passed, ${failed} failed`);
-  process.exitCode = failed > 0 ? 1 : 0;
+  console.log(`${checks.length - failureCount} passed, ${failureCount} failed`);
+  process.exitCode = failureCount > 0 ? 1 : 0;
 }
 
-const folder = process.argv[2];
-if (!folder) {
+const directory = process.argv[2];
+if (!directory) {
   console.error('Usage: npm run test:captures -- DIR');
   process.exitCode = 2;
-} else if (existsSync(folder)) {
-  run(folder);
+} else if (existsSync(directory)) {
+  runChecks(directory);
 } else {
-  console.log(`Captures skipped: there is no folder ${folder}`);
+  console.log(`Captures skipped: directory ${directory} does not exist`);
 }

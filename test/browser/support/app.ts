@@ -23,16 +23,16 @@ export class App extends Screen {
     super(page);
   }
 
-  async start() {
+  async start(startTime = SAMPLE_TIME) {
     this.servers = await startAppServers({
       webDirectory: getWebDirectory('dev'),
-      now: () => Date.now() + this.clockOffset,
+      now: () => this.getTime(),
     });
     this.railway = this.servers.railway;
     this.railway.stage(SAMPLE_TRAINS);
 
-    await this.page.clock.install({ time: SAMPLE_TIME });
-    this.clockOffset = SAMPLE_TIME - Date.now();
+    await this.page.clock.install({ time: startTime });
+    this.clockOffset = startTime - Date.now();
     // Routing also disables the HTTP cache, which ignores the fake clock.
     await this.page.route(`**${API_PATH}/**`, (route) => {
       this.requests.push(route.request().url().split(API_PATH)[1]);
@@ -104,6 +104,10 @@ export class App extends Screen {
       (name) => JSON.parse(localStorage.getItem(name)),
       key,
     );
+  }
+
+  getTime() {
+    return Date.now() + this.clockOffset;
   }
 
   /** Moves every clock forward. Each timer that falls due fires once. */
