@@ -1,10 +1,8 @@
-import { existsSync } from 'node:fs';
+import 'dotenv/config';
 
 import { concurrently } from 'concurrently';
 
 import { usesLiveFeed } from './uses-live-feed';
-
-if (existsSync('.env')) process.loadEnvFile();
 
 const appPort = process.env.APP_PORT?.trim() || '8081';
 const isLive = usesLiveFeed(process.env);

@@ -29,7 +29,7 @@ export function makeReady(body: object): ReadyReply {
   const digest = createHash('sha256').update(json).digest('base64url');
   return {
     // Copied, because zlib returns a view that keeps its 16 KB block alive.
-    gzipped: new Uint8Array(gzipSync(json)),
+    gzipped: new Uint8Array(gzipSync(json, { level: 9 })),
     tag: `"${digest.slice(0, 12)}"`,
   };
 }
@@ -57,7 +57,7 @@ export function createReplySender(): ReplySender {
     if (headers['if-none-match']?.includes(ready.tag)) {
       return reply.code(304).send();
     }
-    reply.header('content-type', 'application/json; charset=utf-8');
+    reply.header('content-type', 'application/json');
     return negotiate(headers['accept-encoding'] ?? '', ['gzip'])
       ? reply.header('content-encoding', 'gzip').send(ready.gzipped)
       : reply.send(plainBodies.memo(ready));

@@ -1,4 +1,5 @@
 import type { FastifyInstance, FastifyReply } from 'fastify';
+import { LRUCache } from 'lru-cache';
 import type { Result } from 'neverthrow';
 
 import { HOUR } from '@contract/uk-time';
@@ -6,7 +7,7 @@ import { HOUR } from '@contract/uk-time';
 import { lifeLeft } from '../cache/live-cache';
 import type { Clock } from '../clock';
 import type { Failure, Outcome } from '../failure';
-import type { Fetched, RailFeed } from '../rail-feed';
+import type { BoardQuery, Fetched, RailFeed } from '../rail-feed';
 import { cacheReplies } from './cached-replies';
 import {
   readBoardQuery,
@@ -24,6 +25,15 @@ export function addRoutes(
 ): void {
   const replies = cacheReplies(feed, now);
   const send = createReplySender();
+  // Validation is the largest avoidable cost of serving a cached board.
+  const queriesByUrl = new LRUCache<
+    string,
+    Result<BoardQuery, Failure>,
+    QueryString
+  >({
+    max: 500,
+    memoMethod: (_url, _previous, { context }) => readBoardQuery(context),
+  });
 
   async function answer<Input>(
     reply: FastifyReply,
@@ -37,8 +47,8 @@ export function addRoutes(
     );
   }
 
-  server.get<{ Querystring: QueryString }>('/board', ({ query }, reply) =>
-    answer(reply, readBoardQuery(query), replies.board),
+  server.get<{ Querystring: QueryString }>('/board', ({ url, query }, reply) =>
+    answer(reply, queriesByUrl.memo(url, { context: query }), replies.board),
   );
 
   server.get<{ Params: { id: string } }>('/service/:id', ({ params }, reply) =>

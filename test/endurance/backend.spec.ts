@@ -9,6 +9,7 @@ import { buildBackend, startProcess } from '../support/darwin-process';
 import { http, stall, startStub } from '../support/darwin-stub';
 import { createGeneratedFeed } from '../support/generated-feed';
 import {
+  HEAP_FLAGS,
   measurePeakMemory,
   NO_RATE_LIMIT,
   PROVIDER_LATENCY_MS,
@@ -65,7 +66,7 @@ test.describe('the backend after 2 minutes of load and provider faults', () => {
         isLoadRunning() && FAULT_PHASES[phaseIndex % FAULT_PHASES.length];
       return sleep(PROVIDER_LATENCY_MS, fault || getReply(call));
     });
-    backend = await startProcess([build.file], {
+    backend = await startProcess([...HEAP_FLAGS, build.file], {
       ...provider.env,
       ...NO_RATE_LIMIT,
     });

@@ -4,6 +4,11 @@ import { get } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 
+import { scripts } from '../../package.json';
+
+/** The heap limits that `npm start` passes to Node. */
+export const HEAP_FLAGS = scripts.start.match(/--max-\S+/g);
+
 export const PROVIDER_LATENCY_MS = 100;
 export const GZIP_HEADERS = { 'accept-encoding': 'gzip' };
 
