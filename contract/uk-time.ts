@@ -3,11 +3,17 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-const londonHour = new Intl.DateTimeFormat('en-GB', {
-  timeZone: 'Europe/London',
-  hour: 'numeric',
-  hourCycle: 'h23',
-});
+let londonHourFormat: Intl.DateTimeFormat | undefined;
+
+function getLondonHour(instant: number): number {
+  // Created on first use, because loading time zone data would delay a launch.
+  londonHourFormat ??= new Intl.DateTimeFormat('en-GB', {
+    timeZone: 'Europe/London',
+    hour: 'numeric',
+    hourCycle: 'h23',
+  });
+  return parseInt(londonHourFormat.format(instant), 10);
+}
 
 // Intl is slow, and the clocks only ever change on the hour.
 const offsetByHour = new Map<number, number>();
@@ -18,7 +24,7 @@ export function ukOffset(instant: number): number {
   const hour = Math.floor(instant / HOUR);
   let offset = offsetByHour.get(hour);
   if (offset === undefined) {
-    const ukHour = parseInt(londonHour.format(instant), 10);
+    const ukHour = getLondonHour(instant);
     offset = ((ukHour - (hour % 24) + 24) % 24) * HOUR;
     if (offsetByHour.size >= HOURS_REMEMBERED) offsetByHour.clear();
     offsetByHour.set(hour, offset);

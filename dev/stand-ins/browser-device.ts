@@ -7,7 +7,7 @@ import { PHONE_FROM } from '@/core/theme/use-width-band';
 import { mailbox, type DeviceName, type Mailbox } from './mailbox';
 
 /** The devices page names its frames. Any other window goes by its width. */
-export function deviceName(): DeviceName {
+function getDeviceName(): DeviceName {
   if (window.name === 'tablet') return 'tablet';
   return innerWidth < PHONE_FROM ? 'watch' : 'phone';
 }
@@ -59,7 +59,7 @@ function particulars(name: DeviceName): Partial<Services> {
 
 /** Makes this window one of a person's devices, joined to the others. */
 export function browserDevice(): Partial<Services> {
-  const name = deviceName();
+  const name = getDeviceName();
   return {
     ...particulars(name),
     handoff: {

@@ -31,6 +31,11 @@ function Grabber(): ReactNode {
   return <View style={styles.grabber} />;
 }
 
+/** Evaluates the sheet's libraries, which inline requires defer until first use. */
+export function preloadSheet(): void {
+  void BottomSheet;
+}
+
 /** A frosted sheet that slides in when mounted and closes when dragged down. */
 export function Sheet(props: Props): ReactNode {
   const { label, height, onOpen, onClose, children } = props;

@@ -7,8 +7,8 @@ function onAppState(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-/** "Inactive" counts as in front: the app still shows behind a system panel. */
-export function useIsInFront(): boolean {
+/** `inactive` counts as foreground: the app is visible behind a system panel. */
+function useIsForeground(): boolean {
   return useSyncExternalStore(
     onAppState,
     () => AppState.currentState !== 'background',
@@ -17,6 +17,6 @@ export function useIsInFront(): boolean {
 
 /** Whether this screen is the top one of an app that is in front. */
 export function useIsSeen(): boolean {
-  const isInFront = useIsInFront();
-  return useIsFocused() && isInFront;
+  const isForeground = useIsForeground();
+  return useIsFocused() && isForeground;
 }

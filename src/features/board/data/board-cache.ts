@@ -17,7 +17,7 @@ const cachedBoardSchema = boardReplySchema.extend({ key: z.string() });
 
 type CachedBoard = z.infer<typeof cachedBoardSchema>;
 
-export const boardCacheFormat: StoredFormat<CachedBoard[]> = {
+const boardCacheFormat: StoredFormat<CachedBoard[]> = {
   key: storageKeys.boardCache,
   schema: soundItems(cachedBoardSchema),
   initial: [],

@@ -49,6 +49,7 @@ describe('with a recent position and a slow fix', () => {
 
 test('a late fix does not replace a screen that the user opened', async () => {
   await renderApp(createServicesWithSlowFix());
+  await advanceTime(SECOND);
   fireEvent.press(screen.getByLabelText('Settings'));
   await flushPendingWork();
   await waitForFix();

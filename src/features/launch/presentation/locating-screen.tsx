@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -14,9 +14,20 @@ import { WatchLocatingScreen } from '@/features/companion/presentation/watch-boa
 
 import { LastBoardRow } from './last-board-row';
 
+// A recent position opens its board sooner, and this screen would only flash.
+const DISPLAY_DELAY_MS = 200;
+
 export function LocatingScreen(): ReactNode {
   const { isNarrow } = useSignLayout();
-  if (useWidthBand() === 'watch') return <WatchLocatingScreen />;
+  const widthBand = useWidthBand();
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), DISPLAY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!isVisible) return null;
+  if (widthBand === 'watch') return <WatchLocatingScreen />;
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView>

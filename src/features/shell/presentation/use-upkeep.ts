@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { preloadSheet } from '@/core/components/sheet';
 import { onForeground } from '@/core/on-foreground';
 import type { Unsubscribe } from '@/core/services/device-links';
 import type { Services } from '@/core/services/services';
@@ -27,9 +28,10 @@ function startAtOnce(services: Services): Unsubscribe[] {
   ];
 }
 
-function startWhenQuiet(services: Services): Unsubscribe[] {
+function startDeferredTasks(services: Services): Unsubscribe[] {
   const { systemSearch } = services;
   const { refreshIfDue } = stationListOf(services);
+  preloadSheet();
   void refreshIfDue();
   return [
     onForeground(refreshIfDue),
@@ -48,7 +50,7 @@ export function useUpkeep(isStorageRead: boolean): void {
     function beginAfter(delay: number): void {
       if (!isWaiting) return;
       const timer = setTimeout(() => {
-        if (isWaiting) stops.push(...startWhenQuiet(services));
+        if (isWaiting) stops.push(...startDeferredTasks(services));
         isWaiting = false;
       }, delay);
       stops.push(() => clearTimeout(timer));

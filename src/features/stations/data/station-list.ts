@@ -21,7 +21,7 @@ interface StationUpdates {
   changed: Station[];
 }
 
-export const stationsFormat: StoredFormat<StationUpdates> = {
+const stationsFormat: StoredFormat<StationUpdates> = {
   key: storageKeys.stations,
   schema: z.object({
     checkedAt: z.string().datetime(),

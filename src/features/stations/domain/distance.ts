@@ -9,7 +9,7 @@ export interface Nearby<Place> {
 }
 
 /** Great-circle distance. */
-export function metresBetween(from: Coordinates, to: Coordinates): number {
+function getDistanceMetres(from: Coordinates, to: Coordinates): number {
   const haversine =
     Math.sin(((to.lat - from.lat) * RADIANS) / 2) ** 2 +
     Math.cos(from.lat * RADIANS) *
@@ -25,7 +25,7 @@ export function nearestTo<Place extends Coordinates>(
   count: number,
 ): Nearby<Place>[] {
   return places
-    .map((place) => ({ place, metres: metresBetween(position, place) }))
+    .map((place) => ({ place, metres: getDistanceMetres(position, place) }))
     .sort((a, b) => a.metres - b.metres)
     .slice(0, count);
 }

@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 
 import { t } from '@/core/l10n';
 import { goBack } from '@/core/navigation';
@@ -27,6 +27,7 @@ function StationSearch({ q }: { q: string }): ReactNode {
     setParams(params: { q: string }): void;
   }>();
   const [typed, setTyped] = useState(q);
+  const deferredText = useDeferredValue(typed);
   const [addressed, setAddressed] = useState(q);
   if (q !== addressed) {
     setAddressed(q);
@@ -49,7 +50,7 @@ function StationSearch({ q }: { q: string }): ReactNode {
       onType={setTyped}
       onChoose={openStation}
       onBack={navigation.canGoBack() ? goBack : undefined}
-      pinned={<Suggestions typed={typed} onChoose={openStation} />}
+      pinned={<Suggestions typed={deferredText} onChoose={openStation} />}
       idleButton={<LocateButton />}
       banner={<LocationBanner />}
     />

@@ -1,4 +1,10 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactNode,
+} from 'react';
 import { FlatList, StyleSheet, View, type TextInput } from 'react-native';
 
 import { Column } from '@/core/components/column';
@@ -36,7 +42,12 @@ export function StationFinder(props: Props): ReactNode {
   const { label, typed, onType, onChoose, onBack, banner } = props;
   const field = useRef<TextInput>(null);
   const { searchIndex } = useDirectory();
-  const results = typed ? searchIndex()(typed) : [];
+  // Deferred, so that rendering the results does not delay the keystroke.
+  const query = useDeferredValue(typed);
+  const results = useMemo(
+    () => (query ? searchIndex()(query) : []),
+    [query, searchIndex],
+  );
   const isShort = useIsShort();
   useEscape(() => onBack?.());
 
@@ -46,7 +57,12 @@ export function StationFinder(props: Props): ReactNode {
     return () => clearTimeout(timer);
   }, [searchIndex]);
 
-  function clear(): void {
+  function chooseFirstResult(): void {
+    const [station] = searchIndex()(typed);
+    if (station) onChoose(station);
+  }
+
+  function clearText(): void {
     onType('');
     field.current?.focus();
   }
@@ -78,13 +94,13 @@ export function StationFinder(props: Props): ReactNode {
             blurOnSubmit={false}
             value={typed}
             onChangeText={onType}
-            onSubmitEditing={() => results[0] && onChoose(results[0])}
+            onSubmitEditing={chooseFirstResult}
           />
           {typed ? (
             <FieldButton
               icon="close-circle"
               label={t('search.clear')}
-              onPress={clear}
+              onPress={clearText}
             />
           ) : (
             props.idleButton
@@ -97,7 +113,7 @@ export function StationFinder(props: Props): ReactNode {
           renderItem={({ item }) => (
             <StationRow
               station={item}
-              typed={typed}
+              typed={query}
               onPress={() => onChoose(item)}
             />
           )}

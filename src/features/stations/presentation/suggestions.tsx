@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 
 import { openBoard } from '@/features/board/presentation/board-navigation';
 import { useFavourites } from '@/features/favourites/presentation/favourite-actions';
@@ -44,7 +44,10 @@ function Nearby({ onChoose }: Pick<Props, 'onChoose'>): ReactNode {
 }
 
 /** Matching favourites and, until something is typed, the likeliest boards. */
-export function Suggestions({ typed, onChoose }: Props): ReactNode {
+export const Suggestions = memo(function Suggestions({
+  typed,
+  onChoose,
+}: Props): ReactNode {
   const { nameOf } = useDirectory();
   const isBlank = typed.trim() === '';
   const favourites = useFavourites().filter(
@@ -66,4 +69,4 @@ export function Suggestions({ typed, onChoose }: Props): ReactNode {
       {isBlank && <Nearby onChoose={onChoose} />}
     </>
   );
-}
+});
