@@ -106,7 +106,7 @@ for (const [purchase, expectedText] of [
   });
 }
 
-test('Restore unlocks an earlier purchase', async ({ app, page }) => {
+test('Restore reports an earlier purchase', async ({ app, page }) => {
   await app.open('/settings');
   await app.getButton('Simulated trains').click();
   await page.getByRole('radio', { name: 'Premium' }).click();

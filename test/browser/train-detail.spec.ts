@@ -125,3 +125,20 @@ test('Share copies the text when there is no share sheet', async ({
     '08:04 to Bristol Temple Meads, plat 9',
   );
 });
+
+test('the timeline stays joined at 200% text', async ({ app, page }) => {
+  await app.setTextScale(2);
+  await app.openBoard('/board/RDG?service=bristol');
+  await expect(app.getStops()).toHaveCount(8);
+
+  const gaps = await page.getByTestId('track').evaluateAll((tracks) =>
+    tracks.map((track) => {
+      const nextStop = track.closest('[role=listitem]').nextElementSibling;
+      return Math.abs(
+        nextStop.getBoundingClientRect().top -
+          track.getBoundingClientRect().bottom,
+      );
+    }),
+  );
+  expect(gaps.map(Math.round)).toEqual([0, 0, 0, 0, 0, 0, 0]);
+});
