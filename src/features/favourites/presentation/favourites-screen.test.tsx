@@ -13,6 +13,11 @@ import { FavouritesScreen } from './favourites-screen';
 
 // The reorderable list fails under `renderRouter`, so this has no navigator.
 jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+// Jest loads its CommonJS build, in which Babel does not detect the worklets.
+jest.mock(
+  'react-native-gesture-handler/ReanimatedSwipeable',
+  () => 'Swipeable',
+);
 
 function getFavouriteNames() {
   return screen
