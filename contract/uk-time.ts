@@ -17,16 +17,16 @@ function getLondonHour(instant: number): number {
 
 // Intl is slow, and the clocks only ever change on the hour.
 const offsetByHour = new Map<number, number>();
-const HOURS_REMEMBERED = 256;
+const MAX_CACHED_HOURS = 256;
 
 /** How far UK clocks are ahead of UTC at an instant, in milliseconds. */
-export function ukOffset(instant: number): number {
+export function getUkOffset(instant: number): number {
   const hour = Math.floor(instant / HOUR);
   let offset = offsetByHour.get(hour);
   if (offset === undefined) {
     const ukHour = getLondonHour(instant);
     offset = ((ukHour - (hour % 24) + 24) % 24) * HOUR;
-    if (offsetByHour.size >= HOURS_REMEMBERED) offsetByHour.clear();
+    if (offsetByHour.size >= MAX_CACHED_HOURS) offsetByHour.clear();
     offsetByHour.set(hour, offset);
   }
   return offset;
@@ -34,7 +34,7 @@ export function ukOffset(instant: number): number {
 
 /** What UK clocks read at an instant: `2027-06-01T08:02:00`, with no zone. */
 export function toUkWallTime(instant: number): string {
-  return new Date(instant + ukOffset(instant)).toISOString().slice(0, 19);
+  return new Date(instant + getUkOffset(instant)).toISOString().slice(0, 19);
 }
 
 /** An instant as the backend writes it: UTC, with no fraction. */

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, toUkWallTime, ukOffset } from '@contract/uk-time';
+import { HOUR, MINUTE, toUkWallTime, getUkOffset } from '@contract/uk-time';
 
 import type { Period } from '../clock';
 
@@ -8,7 +8,7 @@ const LONGEST_WINDOW_MINUTES = 1440;
 export type WallTime = number;
 
 function isRepeated(wall: WallTime): boolean {
-  return ukOffset(wall - HOUR) > ukOffset(wall);
+  return getUkOffset(wall - HOUR) > getUkOffset(wall);
 }
 
 /**
@@ -16,7 +16,7 @@ function isRepeated(wall: WallTime): boolean {
  * the first is taken, unless it falls before `notBefore`.
  */
 export function toInstant(wall: WallTime, notBefore: number): number {
-  const first = wall - ukOffset(wall - HOUR);
+  const first = wall - getUkOffset(wall - HOUR);
   return first < notBefore && isRepeated(wall) ? wall : first;
 }
 
@@ -28,9 +28,9 @@ export function toWireWindow({ start, end }: Period): {
   time: string;
   minutes: number;
 } {
-  const wall = start + ukOffset(start);
+  const wall = start + getUkOffset(start);
   const from = isRepeated(wall) ? wall - (wall % HOUR) - HOUR - MINUTE : start;
-  const skipped = Math.max(0, ukOffset(end) - ukOffset(from));
+  const skipped = Math.max(0, getUkOffset(end) - getUkOffset(from));
   const minutes = Math.ceil((end - from + skipped) / MINUTE);
   return {
     time: toUkWallTime(from).replace(/[-:]/g, ''),

@@ -10,7 +10,7 @@ import type { Clock } from '../clock';
 import type { Failure, Outcome } from '../failure';
 import type { BoardQuery, Fetched, RailFeed } from '../rail-feed';
 import { mergeStations } from '../stations/station-list';
-import { bytesOf, makeReady, type ReadyReply } from './ready-reply';
+import { bytesOf, encodeReply, type ReadyReply } from './ready-reply';
 
 /** The feed's answers, kept ready to send. */
 export interface CachedReplies {
@@ -39,11 +39,11 @@ export function cacheReplies(feed: RailFeed, now: Clock): CachedReplies {
   const singles = createLiveCache({ now, maxBytes: 8_000_000, bytesOf });
   const stationList = createReferenceData({
     now,
-    initial: makeReady({ stations: bundledStations }),
+    initial: encodeReply({ stations: bundledStations }),
     life: 7 * DAY,
     load: async () =>
       (await feed.stationNames()).map((names) =>
-        makeReady({ stations: mergeStations(names) }),
+        encodeReply({ stations: mergeStations(names) }),
       ),
   });
 
@@ -53,20 +53,23 @@ export function cacheReplies(feed: RailFeed, now: Clock): CachedReplies {
       const key = `${station.crs}${offsetMinutes}`;
       if (filter) {
         return singles(`${type}:${key}:${filter.crs}`, async () =>
-          withValue(await feed.filteredBoard({ ...query, filter }), makeReady),
+          withValue(
+            await feed.filteredBoard({ ...query, filter }),
+            encodeReply,
+          ),
         );
       }
       const pair = await pairs(key, async () =>
         withValue(await feed.stationBoards(query), (boards) => ({
-          departures: makeReady(boards.departures),
-          arrivals: makeReady(boards.arrivals),
+          departures: encodeReply(boards.departures),
+          arrivals: encodeReply(boards.arrivals),
         })),
       );
       return withValue(pair, (boards) => boards[type]);
     },
     service: (serviceId) =>
       singles(`service:${serviceId}`, async () =>
-        withValue(await feed.service(serviceId), makeReady),
+        withValue(await feed.service(serviceId), encodeReply),
       ),
     stations: stationList.latest,
   };

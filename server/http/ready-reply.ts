@@ -24,7 +24,7 @@ export type ReplySender = (
   life: number,
 ) => FastifyReply;
 
-export function makeReady(body: object): ReadyReply {
+export function encodeReply(body: object): ReadyReply {
   const json = JSON.stringify(body);
   const digest = createHash('sha256').update(json).digest('base64url');
   return {

@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { DAY, SECOND, ukOffset } from '@contract/uk-time';
+import { DAY, SECOND, getUkOffset } from '@contract/uk-time';
 
 const LIVE_FOR = 90 * SECOND;
 
@@ -9,7 +9,7 @@ type Instant = string | number;
 /** Formats an instant as UK clocks show it, wherever the device is. */
 export function formatUk(instant: Instant, pattern: string): string {
   const time = new Date(instant).getTime();
-  return moment.utc(time + ukOffset(time)).format(pattern);
+  return moment.utc(time + getUkOffset(time)).format(pattern);
 }
 
 /** `08:02`: railway time is always 24-hour. */

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, toUkWallTime, ukOffset } from '@contract/uk-time';
+import { HOUR, MINUTE, toUkWallTime, getUkOffset } from '@contract/uk-time';
 
 import { reasonCode } from '../reasons';
 import { stationNames } from '../station-names';
@@ -123,5 +123,5 @@ export function placeFields(crs: string): Fields {
 
 /** A reply's `generatedAt`: the one time that carries an offset. */
 export function generatedAt(now: number): string {
-  return `${toUkWallTime(now)}.0000000+0${ukOffset(now) / HOUR}:00`;
+  return `${toUkWallTime(now)}.0000000+0${getUkOffset(now) / HOUR}:00`;
 }

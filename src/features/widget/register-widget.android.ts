@@ -11,7 +11,7 @@ import { stationListOf } from '@/features/stations/data/station-list';
 import { loadGlance } from './data/load-glance';
 import { onShared } from './data/widget-storage';
 import { DeparturesWidget } from './presentation/departures-widget';
-import { faceOf, unlitFace } from './presentation/widget-face';
+import { createWidgetFace, unlitFace } from './presentation/widget-face';
 
 /**
  * Redraws each placed widget when Android asks, when its refresh button is
@@ -24,7 +24,7 @@ export function registerWidget(services: Services): void {
   async function draw(size: WidgetInfo): Promise<ReactElement> {
     const glance = await loadGlance(services);
     const directory = stationListOf(services).directory.getState();
-    const face = faceOf(glance, directory, Date.now());
+    const face = createWidgetFace(glance, directory, Date.now());
     return createElement(DeparturesWidget, { face, size });
   }
 

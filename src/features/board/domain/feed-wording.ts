@@ -11,7 +11,7 @@ const OPERATOR_DISPLAY_NAMES = new Map([
 ]);
 
 /** The name that an operator goes by on its own trains. */
-export function shortOperator(operator: string): string {
+export function getOperatorName(operator: string): string {
   return OPERATOR_DISPLAY_NAMES.get(operator) ?? operator;
 }
 

@@ -5,7 +5,7 @@ import { LiveContext } from '@/core/components/sign-text';
 import { Text } from '@/core/components/text';
 import { colors, space } from '@/core/theme';
 import { formatClock } from '@/core/time';
-import { itinerary, type Stop } from '@/features/journey/domain/itinerary';
+import { buildItinerary, type Stop } from '@/features/journey/domain/itinerary';
 import type { Subject } from '@/features/journey/domain/train-here';
 import { whereabouts } from '@/features/journey/domain/whereabouts';
 import {
@@ -66,7 +66,7 @@ export function WatchStops({ subject, journey }: Props): ReactNode {
     where && whereaboutsText(where),
     ...(journey.portions ?? []).map(portionTitle),
   ];
-  return itinerary(subject, journey).map((stops, part) => (
+  return buildItinerary(subject, journey).map((stops, part) => (
     <View key={part} style={styles.part}>
       {titles[part] && (
         <Text strong size={13} color={live ? 'amber' : 'stale'}>

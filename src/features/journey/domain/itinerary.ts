@@ -21,7 +21,10 @@ export interface Stop {
 }
 
 /** The journey's stops: the main route first, then each portion's. */
-export function itinerary(subject: Subject, journey: ServiceReply): Stop[][] {
+export function buildItinerary(
+  subject: Subject,
+  journey: ServiceReply,
+): Stop[][] {
   const { board } = subject;
   const here = trainHere(subject, journey);
   const own = ownCall(journey, board, here?.scheduled);

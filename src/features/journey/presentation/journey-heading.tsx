@@ -6,7 +6,7 @@ import { Text } from '@/core/components/text';
 import { t } from '@/core/l10n';
 import { minutesBetween } from '@/core/time';
 import {
-  shortOperator,
+  getOperatorName,
   shortReason,
 } from '@/features/board/domain/feed-wording';
 import { rowStatus } from '@/features/board/domain/row-status';
@@ -32,7 +32,7 @@ function Summary({ board, train, live }: SummaryProps): ReactNode {
   const { scheduled, platform, operator, coaches, reason } = train;
   const status = rowStatus(train);
   const facts = [
-    shortOperator(operator),
+    getOperatorName(operator),
     coaches && t('journey.coaches', { count: coaches }),
   ].filter(Boolean);
 

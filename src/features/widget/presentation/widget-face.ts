@@ -79,7 +79,7 @@ export function faceRow(
   };
 }
 
-export function faceOf(
+export function createWidgetFace(
   glance: Glance,
   directory: Directory,
   now: number,

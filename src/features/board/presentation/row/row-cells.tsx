@@ -7,7 +7,7 @@ import { space } from '@/core/theme';
 import { useTextScale } from '@/core/theme/appearance';
 import { formatClock } from '@/core/time';
 
-import { shortOperator } from '../../domain/feed-wording';
+import { getOperatorName } from '../../domain/feed-wording';
 import { allNotes, type Note, type Row } from '../row-notes';
 import { placeOf, platformText, statusText, statusTone } from '../wording';
 import { Countdown } from './countdown';
@@ -53,7 +53,7 @@ export function StatusCell({ row, size }: Props): ReactNode {
 
 /** Two text elements, so that the operator wraps to the next line as a whole. */
 export function StatusAndOperator({ row }: Props): ReactNode {
-  const operator = shortOperator(row.service.operator);
+  const operator = getOperatorName(row.service.operator);
   return (
     <View style={styles.wrappingLine}>
       <SignText tone="dimAmber">
@@ -101,7 +101,7 @@ export function NoteLines({ row }: Props): ReactNode {
 /** The operator, notes and calling points on one line, for a wide row. */
 export function OperatorAndNotes({ row }: Props): ReactNode {
   const operator: Note = {
-    text: shortOperator(row.service.operator),
+    text: getOperatorName(row.service.operator),
     tone: 'dimAmber',
   };
   const parts = [operator, ...allNotes(row)].filter(({ text }) => text !== '');

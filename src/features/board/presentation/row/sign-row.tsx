@@ -8,7 +8,7 @@ import { t } from '@/core/l10n';
 import { colors, radii } from '@/core/theme';
 import type { Service } from '@contract/replies';
 
-import { shortOperator } from '../../domain/feed-wording';
+import { getOperatorName } from '../../domain/feed-wording';
 import { allNotes, spokenNote, type Row } from '../row-notes';
 import { sentence, spokenRow } from '../wording';
 import { rowFaces } from './row-faces';
@@ -26,7 +26,7 @@ function SignRowView({ row, layout, selected, onPress }: Props): ReactNode {
   const Face = rowFaces[layout];
   const spoken = sentence(
     spokenRow(service, type),
-    shortOperator(service.operator),
+    getOperatorName(service.operator),
     type === 'departures' && service.via,
     ...allNotes(row).map(spokenNote),
     !use(LiveContext) && t('spoken.notLive'),

@@ -7,7 +7,7 @@ import { Text } from '@/core/components/text';
 import { space } from '@/core/theme';
 import type { ServiceReply } from '@contract/replies';
 
-import { itinerary, type Stop } from '../../domain/itinerary';
+import { buildItinerary, type Stop } from '../../domain/itinerary';
 import type { Subject } from '../../domain/train-here';
 import { whereabouts } from '../../domain/whereabouts';
 import { portionTitle, whereaboutsText } from '../journey-wording';
@@ -27,7 +27,7 @@ export function Timeline({
   onTrainLayout,
 }: Props): ReactNode {
   const live = use(LiveContext);
-  const [main = [], ...portions] = itinerary(subject, journey);
+  const [main = [], ...portions] = buildItinerary(subject, journey);
   const where = whereabouts(journey);
   const isBus = journey.service.isBus === true;
 
