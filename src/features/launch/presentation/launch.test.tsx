@@ -57,6 +57,21 @@ test('a late fix does not replace a screen that the user opened', async () => {
   expect(screen).toHavePathname('/settings');
 });
 
+test('a touch between the fix and the navigation still opens the board', async () => {
+  const services = createServicesWithSlowFix();
+  const { getBoard } = services.rail;
+  // The prefetch runs after the fix and before the navigation.
+  jest.spyOn(services.rail, 'getBoard').mockImplementationOnce((request) => {
+    fireEvent(screen.getByText('Finding your nearest station'), 'touchStart');
+    return getBoard(request);
+  });
+  await renderApp(services);
+  await advanceTime(SECOND);
+  await waitForFix();
+
+  expect(screen).toHavePathname('/board/SLO');
+});
+
 test('the 10 s timeout starts when the permission prompt is answered', async () => {
   const services = createServicesWithSlowFix();
   services.locator.requestAccess = () => resolveAfter(20 * SECOND, ok());

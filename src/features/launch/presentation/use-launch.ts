@@ -65,6 +65,6 @@ export function useLaunch(): () => void {
 
   return () => {
     // Input on the locating screen is ignored, or the user would stay on it.
-    if (openedPaths.current?.length) cancelNavigation();
+    if (currentPath !== '/') cancelNavigation();
   };
 }
