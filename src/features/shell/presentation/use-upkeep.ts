@@ -29,9 +29,9 @@ function startAtOnce(services: Services): Unsubscribe[] {
 }
 
 function startDeferredTasks(services: Services): Unsubscribe[] {
-  const { systemSearch } = services;
+  const { device, systemSearch } = services;
   const { refreshIfDue } = stationListOf(services);
-  preloadSheet();
+  if (device.kind === 'phone') preloadSheet();
   void refreshIfDue();
   return [
     onForeground(refreshIfDue),
