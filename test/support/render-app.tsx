@@ -22,11 +22,8 @@ export async function flushPendingWork() {
 }
 
 /** Renders the whole app on `services`, with fake timers. */
-export async function renderApp(
-  services,
-  { path = '/', width = 390, now = SAMPLE_TIME } = {},
-) {
-  jest.useFakeTimers({ now });
+export async function renderApp(services, { path = '/', width = 390 } = {}) {
+  jest.useFakeTimers({ now: SAMPLE_TIME });
   Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 1 } });
   renderRouter('src/app', {
     initialUrl: path,

@@ -1,4 +1,5 @@
 import { storageKeys } from '@/core/storage/keys';
+import { departuresAt, liveRequest } from '@/features/board/domain/board';
 import { DAY, toIso } from '@contract/uk-time';
 
 import { SAMPLE_TIME } from './sample-trains';
@@ -57,15 +58,7 @@ export const PICK_UP_FAVOURITE = {
   type: 'arrivals',
 };
 
-export function createSettingsEntry({
-  lastBoardCrs = null,
-  autoLoadNearby = true,
-}) {
-  const lastBoard = lastBoardCrs && {
-    stationCrs: lastBoardCrs,
-    type: 'departures',
-    filterCrs: null,
-    offsetMinutes: 0,
-  };
-  return { [storageKeys.settings]: { autoLoadNearby, lastBoard } };
+export function createSettingsEntry({ lastBoardCrs }) {
+  const lastBoard = liveRequest(departuresAt(lastBoardCrs));
+  return { [storageKeys.settings]: { autoLoadNearby: true, lastBoard } };
 }
